@@ -1,0 +1,4 @@
+export * from './permissions';
+export * from './plan';
+export * from './ranking';
+export * from './search';
