@@ -1,5 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import type { FileStore } from '../../../core/ports/file-store';
+import type { FileStore } from '@/core/ports/file-store';
 
 /** One flat folder. A key's slashes become a sign that needs no escaping in a file URI. */
 const SEPARATOR = '~';

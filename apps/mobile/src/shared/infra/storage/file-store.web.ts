@@ -1,5 +1,5 @@
 import { createStore, delMany, get, set } from 'idb-keyval';
-import type { FileStore } from '../../../core/ports/file-store';
+import type { FileStore } from '@/core/ports/file-store';
 import { keysWithPrefix } from './indexed-keys';
 
 const table = createStore('idea-sharing-files', 'files');

@@ -1,4 +1,4 @@
-import type { Instances } from '../../../core/ports/instances';
+import type { Instances } from '@/core/ports/instances';
 
 const channel = new BroadcastChannel('idea-sharing-storage');
 

@@ -1,5 +1,5 @@
 import { createStore, delMany, get, getMany, set, setMany } from 'idb-keyval';
-import type { KeyValueStore } from '../../../core/ports/key-value-store';
+import type { KeyValueStore } from '@/core/ports/key-value-store';
 import { keysWithPrefix } from './indexed-keys';
 
 const table = createStore('idea-sharing-values', 'values');
