@@ -8,11 +8,28 @@ const config: ExpoConfig = {
   scheme: APP_ID,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: APP_ID },
-  android: { package: APP_ID },
-  web: { output: 'single' },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#FFB627' },
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: '/app' },
-  plugins: ['expo-router', 'expo-secure-store', 'expo-web-browser'],
+  plugins: [
+    'expo-router',
+    'expo-secure-store',
+    'expo-web-browser',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#F4F4F2',
+        dark: { backgroundColor: '#121211' },
+      },
+    ],
+  ],
 };
 
 export default config;

@@ -1,7 +1,15 @@
 import '../global.css';
-import { Slot } from 'expo-router';
 import type { ReactElement } from 'react';
+import { Providers } from '@/bootstrap/providers';
+import { RootStack } from '@/bootstrap/root-stack';
+import { startApp } from '@/bootstrap/start-app';
+
+startApp();
 
 export default function RootLayout(): ReactElement {
-  return <Slot />;
+  return (
+    <Providers>
+      <RootStack />
+    </Providers>
+  );
 }

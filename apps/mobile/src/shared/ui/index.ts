@@ -1,0 +1,17 @@
+export { Avatar, IconTile } from './avatar';
+export { Badge } from './badge';
+export { type Action, Banner } from './banner';
+export { Button, IconButton } from './button';
+export { Card, Section } from './card';
+export { Chip, Tag } from './chip';
+export { ConfirmHost, confirm } from './confirm';
+export { Field, FormField } from './field';
+export { Icon, type IconName } from './icon';
+export { List, PagedList } from './list';
+export { Row, SwitchRow } from './row';
+export { goBack, Screen } from './screen';
+export { ActionMenu, type MenuItem, Sheet, type SheetControl, useSheet } from './sheet';
+export { EmptyState, ErrorState, Loaded, Skeleton } from './states';
+export { Text } from './text';
+export { type Color, useColor } from './theme';
+export { ToastHost, toast, toastError } from './toast';

@@ -1,0 +1,8 @@
+export interface Question {
+  title: string;
+  message: string;
+  /** The verb on the button that agrees. */
+  action: string;
+  cancel?: string;
+  destructive?: boolean;
+}

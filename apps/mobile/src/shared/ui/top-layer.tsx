@@ -1,0 +1,1 @@
+export { TrueSheetOverlay as TopLayer } from '@lodev09/react-native-true-sheet';
