@@ -10,7 +10,7 @@ export { Icon, type IconName } from './icon';
 export { List, PagedList } from './list';
 export { Row, SwitchRow } from './row';
 export { goBack, Screen } from './screen';
-export { ActionMenu, type MenuItem, Sheet, type SheetControl, useSheet } from './sheet';
+export { ActionMenu, choicesOf, type MenuItem, Sheet, type SheetControl, useSheet } from './sheet';
 export { EmptyState, ErrorState, Loaded, Skeleton } from './states';
 export { Text } from './text';
 export { type Color, useColor } from './theme';

@@ -129,3 +129,17 @@ export function ActionMenu({ items, ...sheet }: ActionMenuProps): ReactElement {
     </Sheet>
   );
 }
+
+/** Menu items of which one is chosen. */
+export function choicesOf<Id>(
+  options: readonly { id: Id; name: string }[],
+  chosen: Id,
+  choose: (id: Id) => void,
+): MenuItem[] {
+  return options.map(({ id, name }) => ({
+    title: name,
+    choice: 'radio',
+    checked: id === chosen,
+    onPress: () => choose(id),
+  }));
+}
