@@ -8,4 +8,6 @@ export interface Device {
   files: FileStore;
   instances: Instances;
   newId(): string;
+  /** A captured file in the format that the server stores, or null when it is so already. */
+  convertForUpload(file: Blob): Promise<Uint8Array<ArrayBuffer> | null>;
 }

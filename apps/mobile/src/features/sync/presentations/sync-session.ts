@@ -1,11 +1,11 @@
 import type { Person } from '@ideas/contract';
 import { pick } from 'es-toolkit';
 import { AppState } from 'react-native';
-import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
 import type { ApiClient } from '@/shared/infra/api-client';
 import { connectivity } from '@/shared/infra/connectivity';
 import { device } from '@/shared/infra/storage/device';
+import { toast } from '@/shared/ui';
 import type { IdeaFiling, LocalIdea } from '../models/idea-record';
 import { NO_IDEAS, type OwnIdeasState } from '../repositories/record-store';
 import { AccountData } from '../services/account-data';
@@ -31,10 +31,7 @@ export const useSyncState = create<SessionState>(() => ({ ...NO_IDEAS, session: 
 export const accountData = new AccountData(device);
 
 function announceCopy(title: string): void {
-  Toast.show({
-    type: 'info',
-    text1: `“${title}” also changed on another device. Your version is kept as a private copy.`,
-  });
+  toast(`“${title}” also changed on another device. Your version is kept as a private copy.`);
 }
 
 /** Opens an account's ideas and keeps them in sync until `stopSync`. */
@@ -44,7 +41,7 @@ export function startSync(account: Person, api: ApiClient): void {
   const engine = new SyncEngine({ device, owner, api, onCopy: announceCopy });
   const schedule = new SyncSchedule(() => engine.sync());
   const stopMirroring = engine.store.state.subscribe((state) => useSyncState.setState(state));
-  const stopWatching = connectivity.subscribe(({ online }) => online && void schedule.now());
+  const stopWatching = connectivity.subscribe(({ online }) => online && schedule.wake());
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') void schedule.now();
   });
@@ -88,8 +85,7 @@ async function change<Result>(work: (engine: SyncEngine) => Promise<Result>): Pr
 
 /** Each action resolves once it is safe on the device, and rejects when storage refuses it. */
 export const ownIdeas = {
-  create: (idea: NewIdea, id?: string): Promise<string> =>
-    change(({ ideas }) => ideas.create(idea, id)),
+  create: (idea: NewIdea): Promise<string> => change(({ ideas }) => ideas.create(idea)),
   edit: (seen: LocalIdea, edit: IdeaEdit): Promise<string> =>
     change(({ ideas }) => ideas.edit(seen, edit)),
   file: (id: string, filing: Partial<IdeaFiling>): Promise<void> =>

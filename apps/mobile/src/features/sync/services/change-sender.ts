@@ -62,7 +62,7 @@ export class ChangeSender {
       case 'edit':
         return this.server.edit(base.id, { ...change.fields, opId: change.opId, baseRevision });
       case 'upload': {
-        const file = await this.device.files.open(change.file);
+        const file = await this.openForUpload(change.file);
         if (file) return this.server.upload(base.id, file, baseRevision);
         if (change.ifPresent) return null;
         throw new MissingFileError();
@@ -71,6 +71,16 @@ export class ChangeSender {
         await this.server.delete(base.id, baseRevision);
         return null;
     }
+  }
+
+  /** A conversion is stored, because the server knows a repeated upload by its bytes. */
+  private async openForUpload(key: string): Promise<Blob | null> {
+    const { files, convertForUpload } = this.device;
+    const file = await files.open(key);
+    const converted = file && (await convertForUpload(file));
+    if (!converted) return file;
+    if (await files.open(key)) await files.write(key, converted);
+    return files.open(key);
   }
 
   /** The server compares revisions only. When the values allow it, the change is sent again. */

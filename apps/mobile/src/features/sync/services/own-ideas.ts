@@ -42,11 +42,10 @@ export class OwnIdeas {
     private readonly store: RecordStore,
   ) {}
 
-  /** Resolves to the idea's id, which is `wantedId` unless an idea has that already. */
-  async create(input: NewIdea, wantedId = this.device.newId()): Promise<string> {
-    let id = wantedId;
-    await this.store.transact([id], async (records) => {
-      if (records.get(id)) id = this.device.newId();
+  /** Resolves to the idea's id. */
+  async create(input: NewIdea): Promise<string> {
+    const id = this.device.newId();
+    await this.store.transact([], async (records) => {
       records.set(id, await this.draftRecord(id, input));
     });
     return id;

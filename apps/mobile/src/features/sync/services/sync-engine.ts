@@ -10,6 +10,9 @@ import { ChangeSender, MissingFileError } from './change-sender';
 import { FeedReader } from './feed-reader';
 import { OwnIdeas } from './own-ideas';
 
+/** Keeps an idea whose conflicts never settle from holding the round for ever. */
+const MAX_SENDS_PER_ROUND = 50;
+
 export interface EngineSettings {
   device: Device;
   owner: Person;
@@ -79,6 +82,7 @@ export class SyncEngine {
   }
 
   private async push(setAside: Set<string>): Promise<void> {
+    const sends = new Map<string, number>();
     try {
       for (let next = this.nextInLine(setAside); next; next = this.nextInLine(setAside)) {
         const { id } = next.base;
@@ -87,6 +91,8 @@ export class SyncEngine {
         const record = this.store.get(id);
         const change = record?.outbox[0];
         if (!change || hasFailed(record)) continue;
+        sends.set(id, (sends.get(id) ?? 0) + 1);
+        if (sends.get(id) === MAX_SENDS_PER_ROUND) setAside.add(id);
         this.store.markSending(id);
         await this.sender.send(record, change).catch(async (error: unknown) => {
           this.store.markSending(null);

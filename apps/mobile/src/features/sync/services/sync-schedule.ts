@@ -26,6 +26,11 @@ export class SyncSchedule {
     return this.following;
   }
 
+  /** For a reconnection, which a running round's own requests can cause and must not repeat it. */
+  wake(): void {
+    if (!this.running) void this.now();
+  }
+
   after(delayMs: number): void {
     clearTimeout(this.timer);
     if (!this.isStopped) this.timer = setTimeout(() => void this.now(), delayMs);
