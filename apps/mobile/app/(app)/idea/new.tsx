@@ -1,0 +1,1 @@
+export { NewIdeaScreen as default } from '@/features/capture/presentations/editor-screens';

@@ -1,0 +1,8 @@
+import { ImageManipulator, type ImageRef } from 'expo-image-manipulator';
+
+export function onWhite(image: ImageRef): Promise<ImageRef> {
+  const { width, height } = image;
+  return ImageManipulator.manipulate(image)
+    .extent({ backgroundColor: 'white', width, height })
+    .renderAsync();
+}

@@ -1,0 +1,28 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+import {
+  getMediaLibraryPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+import { Linking } from 'react-native';
+import type { Access, Resource } from '../models/access';
+
+const CALLS = {
+  camera: { check: Camera.getCameraPermissionsAsync, ask: Camera.requestCameraPermissionsAsync },
+  gallery: { check: getMediaLibraryPermissionsAsync, ask: requestMediaLibraryPermissionsAsync },
+  microphone: { check: getRecordingPermissionsAsync, ask: requestRecordingPermissionsAsync },
+};
+
+/** Never prompts. Android asks again after a first refusal, so that one does not count. */
+export async function checkAccess(resource: Resource): Promise<Access> {
+  const { granted, canAskAgain } = await CALLS[resource].check();
+  return granted || canAskAgain ? 'open' : 'denied';
+}
+
+export async function requestAccess(resource: Resource): Promise<Access> {
+  return (await CALLS[resource].ask()).granted ? 'open' : 'denied';
+}
+
+export function openSettings(_resource: Resource): Promise<void> {
+  return Linking.openSettings();
+}
