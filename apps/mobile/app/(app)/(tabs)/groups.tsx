@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/shared/ui';
-
-export default function GroupsTab(): ReactElement {
-  return <Screen kind="tab" title="Groups" />;
-}
+export { GroupsScreen as default } from '@/features/group/presentations/groups-screen';

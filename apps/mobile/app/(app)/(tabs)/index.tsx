@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/shared/ui';
-
-export default function DashboardTab(): ReactElement {
-  return <Screen kind="tab" title="Dashboard" />;
-}
+export { DashboardScreen as default } from '@/features/idea/presentations/dashboard/dashboard-screen';

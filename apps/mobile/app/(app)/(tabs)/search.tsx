@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/shared/ui';
-
-export default function SearchTab(): ReactElement {
-  return <Screen kind="tab" title="Search" />;
-}
+export { SearchScreen as default } from '@/features/search/presentations/search-screen';

@@ -1,0 +1,44 @@
+import type { SharedIdea } from '@ideas/contract';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { GroupPicker } from '@/features/group';
+import { ActionMenu, Banner, IconButton, Screen, useSheet } from '@/shared/ui';
+import { patchSharedIdea, refreshLists } from '../../repositories/idea-cache';
+import { fileSharedIdea } from '../../repositories/idea-queries';
+import { IdeaContent } from '../idea-content';
+import { TYPE_NAMES } from '../idea-tags';
+import { useMarkOpened } from '../use-mark-opened';
+import { GroupRow } from './group-row';
+
+export function SharedDetail({ idea }: { idea: SharedIdea }): ReactElement {
+  const client = useQueryClient();
+  const menu = useSheet();
+  const groups = useSheet();
+  const filing = useMutation({
+    mutationFn: (groupId: string | null) => fileSharedIdea(idea.id, groupId),
+    onSuccess: (_, groupId) => {
+      patchSharedIdea(client, idea.id, { groupId });
+      void refreshLists(client);
+    },
+  });
+  useMarkOpened(idea);
+  return (
+    <Screen
+      title={TYPE_NAMES[idea.type]}
+      actions={<IconButton icon="ellipsis-horizontal" label="More" onPress={menu.show} />}
+    >
+      <View className="gap-2.5">
+        {idea.archived && <Banner icon="archive-outline" title="Archived by its author" />}
+        <IdeaContent idea={idea} />
+        <GroupRow groupId={idea.groupId} onPress={groups.show} />
+      </View>
+      <ActionMenu
+        {...menu.control}
+        title={idea.title}
+        items={[{ title: 'File in a group', icon: 'folder-outline', onPress: groups.show }]}
+      />
+      <GroupPicker {...groups.control} value={idea.groupId} onChange={filing.mutate} />
+    </Screen>
+  );
+}
