@@ -71,3 +71,8 @@
     }
   }
 }
+
+/* heroui-native mixes this colour at run time, and in a browser cannot parse its own result. */
+@theme inline static {
+  --color-default-hover: var(--default);
+}

@@ -5,11 +5,15 @@ import { useListsFollowSync } from '@/features/idea/presentations/use-lists-foll
 /** A screen that a link opens has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
+const EDITOR = { animation: 'slide_from_bottom' } as const;
+
 export default function AppLayout(): ReactElement {
   useListsFollowSync();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />
+      <Stack.Screen name="idea/new" options={EDITOR} />
+      <Stack.Screen name="idea/[id]/edit" options={EDITOR} />
     </Stack>
   );
 }

@@ -16,7 +16,7 @@ const KINDS = {
 } as const;
 
 const button = tv({
-  base: 'h-auto rounded-[14px] py-2',
+  base: 'h-auto rounded-[14px] py-2 active:opacity-70',
   variants: { compact: { true: 'min-h-11 px-3.5', false: 'min-h-[52px] px-5' } },
 });
 
@@ -49,6 +49,7 @@ export function Button({
   return (
     <HeroButton
       variant={variant}
+      feedbackVariant="scale"
       aria-label={spokenLabel}
       aria-busy={busy}
       isDisabled={disabled || busy}

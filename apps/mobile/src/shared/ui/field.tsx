@@ -45,6 +45,7 @@ export function Field(props: FieldProps): ReactElement {
         aria-invalid={Boolean(error)}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         className={input({ invalid: Boolean(error), multiline: props.multiline, className })}
+        style={{ fontFamily: 'System' }}
         {...inputProps}
       />
       {(note || showsCount) && (

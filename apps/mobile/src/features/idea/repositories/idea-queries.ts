@@ -69,7 +69,7 @@ export function dropTraces(client: QueryClient, id: string): void {
   const queryKey = ideaKeys.detail(id);
   changeInLists(client, id, (items) => items.filter((idea) => idea.id !== id));
   client.removeQueries({ queryKey, predicate: (query) => query.queryKey.length > queryKey.length });
-  Promise.resolve(dropCachedMedia(id)).catch(noop);
+  dropCachedMedia(id).catch(noop);
 }
 
 /** Kept for reading offline. Null when nobody shares an idea of this id with the user. */
