@@ -1,0 +1,2 @@
+/** The settings of the app stores' server APIs. */
+export const storeVariables = {};
