@@ -1,0 +1,48 @@
+import { averageOf } from '@ideas/rules';
+import { sql, type Transaction } from '../../database/sql';
+import { people } from '../profile/people';
+import { recipientsOf } from './visibility';
+
+// An idea stores its totals, so that lists can show and sort them. They leave out people whose
+// deletion is pending. The caller holds the locks of the ideas' owners.
+
+export interface RatingTotal {
+  ratingAvg: number | null;
+  ratingCount: number;
+}
+
+export async function recountRatings(tx: Transaction, ideaIds: string[]): Promise<RatingTotal[]> {
+  const rows = await tx.rows<{ sum: number; count: number }>(sql`
+    SELECT total.* FROM unnest(${ideaIds}::uuid[]) WITH ORDINALITY given (id, n), LATERAL (
+      SELECT coalesce(sum(stars), 0) AS sum, count(*) FROM rating
+      JOIN ${people} p ON p.id = rater_id WHERE idea_id = given.id) total
+    ORDER BY n`);
+  const totals = rows.map(({ sum, count }) => ({
+    ratingAvg: averageOf(sum, count),
+    ratingCount: count,
+  }));
+  await tx.rows(sql`
+    UPDATE idea SET rating_avg = total.avg, rating_count = total.count
+    FROM unnest(${ideaIds}::uuid[], ${totals.map((total) => total.ratingAvg)}::numeric[],
+      ${totals.map((total) => total.ratingCount)}::int[]) total (id, avg, count)
+    WHERE idea.id = total.id`);
+  return totals;
+}
+
+export async function recountShares(tx: Transaction, ideaIds: string[]): Promise<void> {
+  await tx.rows(sql`
+    UPDATE idea SET share_count = cardinality(${recipientsOf(sql`idea.id`)}) WHERE id = ANY(${ideaIds})`);
+}
+
+export async function recountComments(tx: Transaction, ideaIds: string[]): Promise<void> {
+  await tx.rows(sql`
+    UPDATE idea SET comment_count = (
+      SELECT count(*) FROM comment JOIN ${people} p ON p.id = author_id
+      WHERE idea_id = idea.id AND text IS NOT NULL)
+    WHERE id = ANY(${ideaIds})`);
+}
+
+/** Posting does not count the thread again, since a thread has no limit. */
+export async function countNewComment(tx: Transaction, ideaId: string): Promise<void> {
+  await tx.rows(sql`UPDATE idea SET comment_count = comment_count + 1 WHERE id = ${ideaId}`);
+}
