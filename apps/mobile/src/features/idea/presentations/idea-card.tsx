@@ -2,11 +2,12 @@ import { isShared } from '@ideas/rules';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
+import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { formatDuration, IdeaThumbnail } from '@/features/media';
 import { ago } from '@/shared/lib/wording';
 import { Icon, Text } from '@/shared/ui';
 import type { ShownIdea } from '../models/shown-idea';
-import { FeedbackTags, StandingTags, TYPE_NAMES } from './idea-tags';
+import { FeedbackTags, StandingTags } from './idea-tags';
 
 /** More than two lines can hold. A screen reader would otherwise read out the whole note. */
 const PREVIEW = /^.{0,140}/su;

@@ -6,8 +6,6 @@ import { counted } from '@/shared/lib/wording';
 import { Tag } from '@/shared/ui';
 import type { ShownIdea } from '../models/shown-idea';
 
-export const TYPE_NAMES = { note: 'Note', photo: 'Photo', voice: 'Voice' } as const;
-
 const SYNC_TAGS: Record<SyncState, ComponentProps<typeof Tag>> = {
   local: { label: 'Local', icon: 'phone-portrait-outline', color: 'amber' },
   uploading: { label: 'Uploading', icon: 'cloud-upload-outline', color: 'amber' },

@@ -3,8 +3,8 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMe } from '@/features/auth';
+import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { useGroups } from '@/features/group';
-import { TYPE_NAMES } from '@/features/idea/presentations/idea-tags';
 import { fetchAll } from '@/shared/infra/paging';
 import { ActionMenu, Chip, choicesOf, type IconName, useSheet } from '@/shared/ui';
 

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { GroupPicker } from '@/features/group';
 import { type LocalIdea, ownIdeas } from '@/features/sync';
 import {
@@ -15,7 +16,6 @@ import {
   useSheet,
 } from '@/shared/ui';
 import { IdeaContent } from '../idea-content';
-import { TYPE_NAMES } from '../idea-tags';
 import { GroupRow } from './group-row';
 
 function file(idea: LocalIdea, filing: Parameters<typeof ownIdeas.file>[1]): void {

@@ -2,12 +2,12 @@ import type { SharedIdea } from '@ideas/contract';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { GroupPicker } from '@/features/group';
 import { ActionMenu, Banner, IconButton, Screen, useSheet } from '@/shared/ui';
 import { patchSharedIdea, refreshLists } from '../../repositories/idea-cache';
 import { fileSharedIdea } from '../../repositories/idea-queries';
 import { IdeaContent } from '../idea-content';
-import { TYPE_NAMES } from '../idea-tags';
 import { useMarkOpened } from '../use-mark-opened';
 import { GroupRow } from './group-row';
 
