@@ -1,5 +1,6 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
 
 export const REPOSITORY = join(__dirname, '../../../..');
@@ -33,7 +34,7 @@ export function findPostgres() {
 }
 
 export function findSeaweed() {
-  return findProgram(['weed'], ['/opt/seaweedfs/bin']);
+  return findProgram(['weed']);
 }
 
 export async function freePort() {
@@ -56,4 +57,15 @@ export async function until<Value>(probe: () => Value | Promise<Value>, timeoutM
     }
     if (performance.now() > deadline) throw new Error(`Never happened: ${probe}`, { cause });
   }
+}
+
+export function temporaryFolder() {
+  const path = mkdtempSync(join(tmpdir(), 'ideas-test-'));
+  return { path, remove: () => rmSync(path, { recursive: true, force: true }) };
+}
+
+/** The most memory that a process has held so far. Linux only. */
+export function peakMemoryMb(pid: number) {
+  const [, kilobytes] = /VmHWM:\s+(\d+)/.exec(readFileSync(`/proc/${pid}/status`, 'utf8')) ?? [];
+  return Math.round(Number(kilobytes) / 1024);
 }
