@@ -5,13 +5,24 @@
 @layer theme {
   :root {
     @variant light {
-      --color-ground: #f4f4f2;
-      --color-card: #ffffff;
-      --color-ink: #1c1b19;
-      --color-soft: #64625c;
-      --color-hairline: #e4e3df;
-      --color-well: #ebeae6;
-      --color-edge: #8b8982;
+      --color-shade-1: #ffffff;
+      --color-shade-2: #f4f4f2;
+      --color-shade-3: #ebeae6;
+      --color-shade-4: #e4e3df;
+      --color-shade-5: #c9c7c1;
+      --color-shade-6: #aba9a2;
+      --color-shade-7: #8b8982;
+      --color-shade-8: #64625c;
+      --color-shade-9: #3d3c38;
+      --color-shade-10: #1c1b19;
+
+      --color-ground: var(--color-shade-2);
+      --color-card: var(--color-shade-1);
+      --color-ink: var(--color-shade-10);
+      --color-soft: var(--color-shade-8);
+      --color-hairline: var(--color-shade-4);
+      --color-well: var(--color-shade-3);
+      --color-edge: var(--color-shade-7);
       --color-marigold: #ffb627;
       --color-on-marigold: #231600;
       --color-amber: #935200;
@@ -23,28 +34,39 @@
       --color-good: #1d7044;
 
       /* The same colours, under the names that heroui-native reads. */
-      --background: #f4f4f2;
-      --foreground: #1c1b19;
-      --surface: #ffffff;
-      --muted: #64625c;
-      --default: #ebeae6;
-      --accent: #ffb627;
-      --accent-foreground: #231600;
-      --danger: #c22f2a;
-      --danger-foreground: #ffffff;
-      --field-background: #ffffff;
-      --field-placeholder: #64625c;
-      --focus: #935200;
+      --background: var(--color-ground);
+      --foreground: var(--color-ink);
+      --surface: var(--color-card);
+      --muted: var(--color-soft);
+      --default: var(--color-well);
+      --accent: var(--color-marigold);
+      --accent-foreground: var(--color-on-marigold);
+      --danger: var(--color-alert);
+      --danger-foreground: var(--color-on-alert);
+      --field-background: var(--color-card);
+      --field-placeholder: var(--color-soft);
+      --focus: var(--color-amber);
     }
 
     @variant dark {
-      --color-ground: #121211;
-      --color-card: #1e1e1c;
-      --color-ink: #f5f4f1;
-      --color-soft: #aba9a2;
-      --color-hairline: #33322f;
-      --color-well: #2b2a28;
-      --color-edge: #7a7872;
+      --color-shade-1: #121211;
+      --color-shade-2: #1e1e1c;
+      --color-shade-3: #2b2a28;
+      --color-shade-4: #33322f;
+      --color-shade-5: #484743;
+      --color-shade-6: #605e59;
+      --color-shade-7: #7a7872;
+      --color-shade-8: #aba9a2;
+      --color-shade-9: #d6d4ce;
+      --color-shade-10: #f5f4f1;
+
+      --color-ground: var(--color-shade-1);
+      --color-card: var(--color-shade-2);
+      --color-ink: var(--color-shade-10);
+      --color-soft: var(--color-shade-8);
+      --color-hairline: var(--color-shade-4);
+      --color-well: var(--color-shade-3);
+      --color-edge: var(--color-shade-7);
       --color-marigold: #ffb627;
       --color-on-marigold: #231600;
       --color-amber: #ffc657;
@@ -56,18 +78,18 @@
       --color-good: #6fd39b;
 
       /* The same colours, under the names that heroui-native reads. */
-      --background: #121211;
-      --foreground: #f5f4f1;
-      --surface: #1e1e1c;
-      --muted: #aba9a2;
-      --default: #2b2a28;
-      --accent: #ffb627;
-      --accent-foreground: #231600;
-      --danger: #ff8a80;
-      --danger-foreground: #2b0705;
-      --field-background: #1e1e1c;
-      --field-placeholder: #aba9a2;
-      --focus: #ffc657;
+      --background: var(--color-ground);
+      --foreground: var(--color-ink);
+      --surface: var(--color-card);
+      --muted: var(--color-soft);
+      --default: var(--color-well);
+      --accent: var(--color-marigold);
+      --accent-foreground: var(--color-on-marigold);
+      --danger: var(--color-alert);
+      --danger-foreground: var(--color-on-alert);
+      --field-background: var(--color-card);
+      --field-placeholder: var(--color-soft);
+      --focus: var(--color-amber);
     }
   }
 }

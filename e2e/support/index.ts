@@ -1,5 +1,5 @@
+export { befriend } from '@ideas/api/testing';
 export { expect } from '@playwright/test';
 export { test } from './fixtures';
-export { befriend, shareWith, writeNote } from './given';
 export { expectAccessible, photograph, shown } from './looking';
 export { button, openTab, signInAs } from './steps';
