@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/shared/ui';
-
-export default function ProfileTab(): ReactElement {
-  return <Screen kind="tab" title="Profile" />;
-}
+export { ProfileScreen as default } from '@/features/profile/presentations/profile-screen';

@@ -1,0 +1,2 @@
+export { PlanCard } from './presentations/plan-card';
+export { useRestore } from './presentations/use-billing';
