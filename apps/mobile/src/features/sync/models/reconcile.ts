@@ -4,6 +4,7 @@ import {
   type Change,
   FILING_FIELDS,
   type IdeaRecord,
+  MAX_ATTEMPTS,
   recordOf,
   TEXT_FIELDS,
   type Upload,
@@ -137,15 +138,27 @@ export function drop(record: IdeaRecord, change: Change): IdeaRecord {
   );
 }
 
-/** Counts a failure. An upload that a later one or a deletion makes pointless is given up. */
-export function fail(record: IdeaRecord, change: Change, problem: string): IdeaRecord {
+export interface Failure {
+  problem: string;
+  /** Sending the same again cannot help, and the server has certainly not stored it. */
+  isFinal: boolean;
+}
+
+/**
+ * Counts a failure. An upload that a later one or a deletion makes pointless is given up, but not
+ * while it may have arrived, because the later change would then conflict with it.
+ */
+export function fail(record: IdeaRecord, change: Change, failure: Failure): IdeaRecord {
   const [first, ...rest] = record.outbox;
   if (first?.opId !== change.opId) return record;
+  const attempts = record.attempts + 1;
   const heir = rest.find(({ kind }) => kind === 'upload' || kind === 'delete');
-  if (change.kind !== 'upload' || !heir) {
-    return { ...record, attempts: record.attempts + 1, problem };
+  const blocksDeletion = heir?.kind === 'delete' && attempts >= MAX_ATTEMPTS;
+  if (change.kind !== 'upload' || !heir || !(failure.isFinal || blocksDeletion)) {
+    return { ...record, attempts, problem: failure.problem };
   }
-  const seen = { ...heir.seen, media: change.seen.media };
+  const { media } = change.seen;
+  const seen = { ...heir.seen, media: heir.kind === 'delete' ? (media ?? undefined) : media };
   return withOutbox(
     record,
     rest.map((queued) => (queued === heir ? { ...heir, seen } : queued)),

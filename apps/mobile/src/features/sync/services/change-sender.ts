@@ -1,6 +1,6 @@
 import type { OwnIdea } from '@ideas/contract';
 import type { Device } from '@/core/ports/device';
-import { isRefusal } from '@/shared/infra/errors';
+import { isRefusal, OfflineError } from '@/shared/infra/errors';
 import { type Change, type IdeaRecord, isDeleted, viewOf, withOutbox } from '../models/idea-record';
 import {
   appliesCleanly,
@@ -16,9 +16,9 @@ import type { IdeaServer } from '../repositories/idea-server';
 import type { RecordStore } from '../repositories/record-store';
 import type { NewMedia, OwnIdeas } from './own-ideas';
 
-export class MissingFileError extends Error {
+export class UnusableFileError extends Error {
   constructor() {
-    super('Its file is no longer on this device. Edit the idea to add it again.');
+    super('Its file is missing or damaged. Edit the idea to add it again.');
   }
 }
 
@@ -65,7 +65,7 @@ export class ChangeSender {
         const file = await this.openForUpload(change.file);
         if (file) return this.server.upload(base.id, file, baseRevision);
         if (change.ifPresent) return null;
-        throw new MissingFileError();
+        throw new UnusableFileError();
       }
       case 'delete':
         await this.server.delete(base.id, baseRevision);
@@ -77,7 +77,10 @@ export class ChangeSender {
   private async openForUpload(key: string): Promise<Blob | null> {
     const { files, convertForUpload } = this.device;
     const file = await files.open(key);
-    const converted = file && (await convertForUpload(file));
+    if (!file) return null;
+    const converted = await convertForUpload(file).catch((error: unknown) => {
+      throw error instanceof OfflineError ? error : new UnusableFileError();
+    });
     if (!converted) return file;
     if (await files.open(key)) await files.write(key, converted);
     return files.open(key);

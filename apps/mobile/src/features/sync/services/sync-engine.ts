@@ -3,10 +3,10 @@ import type { Device } from '@/core/ports/device';
 import type { ApiClient } from '@/shared/infra/api-client';
 import { ApiError, isRefusal, messageOf, OfflineError } from '@/shared/infra/errors';
 import { type Change, hasFailed, type IdeaRecord } from '../models/idea-record';
-import { fail } from '../models/reconcile';
+import { type Failure, fail } from '../models/reconcile';
 import { IdeaServer } from '../repositories/idea-server';
 import { RecordStore } from '../repositories/record-store';
-import { ChangeSender, MissingFileError } from './change-sender';
+import { ChangeSender, UnusableFileError } from './change-sender';
 import { FeedReader } from './feed-reader';
 import { OwnIdeas } from './own-ideas';
 
@@ -32,6 +32,16 @@ function stopsEverything(error: unknown): boolean {
     'DELETION_PENDING',
     'PROFILE_REQUIRED',
   );
+}
+
+function isUnanswered(error: unknown): boolean {
+  return error instanceof OfflineError || isRefusal(error, 'UNAVAILABLE');
+}
+
+function failureOf(error: unknown): Failure {
+  if (isUnanswered(error)) return { problem: 'The upload was cut off.', isFinal: false };
+  if (error instanceof UnusableFileError) return { problem: error.message, isFinal: true };
+  return { problem: messageOf(error), isFinal: error instanceof ApiError && error.status < 500 };
 }
 
 /** One account's own ideas on this device, and their exchange with the server. */
@@ -108,14 +118,11 @@ export class SyncEngine {
   /** Counts an attempt only when the fault is this idea's. Rejects when the round must end. */
   private async judgeFailure(id: string, change: Change, error: unknown): Promise<void> {
     if (stopsEverything(error)) throw error;
-    const isUnanswered = error instanceof OfflineError || isRefusal(error, 'UNAVAILABLE');
-    if (isUnanswered) {
+    if (isUnanswered(error)) {
       await this.feed.pull();
       // The feed answers, so the server is up. A 503 still asks for patience, as with its file store.
       if (error instanceof ApiError && error.status === 503) return;
     }
-    let problem = error instanceof MissingFileError ? error.message : messageOf(error);
-    if (isUnanswered) problem = 'The upload was cut off.';
-    await this.store.update(id, (record) => fail(record, change, problem));
+    await this.store.update(id, (record) => fail(record, change, failureOf(error)));
   }
 }
