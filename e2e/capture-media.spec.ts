@@ -57,6 +57,7 @@ test('a recording made offline plays at once, and uploads as AAC later', async (
   await expect(shown(ada.page, 'Local')).toBeVisible();
   await expectPlayback(ada.page);
 
+  await ada.context.route('**/encode-aac-*', (route) => route.abort(), { times: 1 });
   await ada.context.setOffline(false);
   await expect(shown(ada.page, 'Synced')).toBeVisible();
 });

@@ -4,6 +4,9 @@ import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FullScreen, OverlayButton } from '@/features/media/presentations/full-screen';
 
+/** The shape of a phone's photo, so that the preview crops nothing away. */
+const FRAME = { width: '100%', maxHeight: '100%', aspectRatio: 3 / 4 } as const;
+
 interface CameraProps {
   onShot: (uri: string) => void;
   onFailure: () => void;
@@ -23,14 +26,16 @@ export function Camera({ onShot, onFailure, onClose }: CameraProps): ReactElemen
 
   return (
     <FullScreen name="camera" onClose={onClose}>
-      <CameraView
-        ref={camera}
-        facing={facing}
-        responsiveOrientationWhenOrientationLocked
-        onCameraReady={() => setReady(true)}
-        onMountError={onFailure}
-        style={{ flex: 1 }}
-      />
+      <View className="flex-1 items-center justify-center">
+        <CameraView
+          ref={camera}
+          facing={facing}
+          responsiveOrientationWhenOrientationLocked
+          onCameraReady={() => setReady(true)}
+          onMountError={onFailure}
+          style={FRAME}
+        />
+      </View>
       <View
         className="flex-row items-center justify-evenly pt-6"
         style={{ paddingBottom: bottom + 24 }}

@@ -12,7 +12,7 @@ export function SeekBar({ value, max, words, onSeek }: SeekBarProps): ReactEleme
       step="any"
       value={value}
       onChange={({ target }) => onSeek(target.valueAsNumber)}
-      style={{ width: '100%', height: 44, margin: 0, accentColor: useColor('star') }}
+      style={{ width: '100%', height: 44, margin: 0, accentColor: useColor('amber') }}
     />
   );
 }
