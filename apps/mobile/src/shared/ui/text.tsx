@@ -3,6 +3,8 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { tv, type VariantProps } from 'tailwind-variants';
 
 const text = tv({
+  // In a browser, a long word would otherwise push its neighbours out of the row.
+  base: 'min-w-0',
   variants: {
     variant: {
       title: 'font-bold text-[30px] leading-[36px] tracking-tight',

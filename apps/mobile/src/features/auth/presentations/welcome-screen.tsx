@@ -66,7 +66,7 @@ export function WelcomeScreen(): ReactElement {
           onPress={() => start('sign-in')}
         />
         <Text variant="detail" color="soft" className="mt-1 text-center">
-          Free, with {TRIAL_DAYS} days of Pro to start. No card needed.
+          Free, with {TRIAL_DAYS} days of Pro to start.
         </Text>
       </View>
     </ScrollView>

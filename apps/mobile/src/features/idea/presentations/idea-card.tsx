@@ -19,8 +19,8 @@ function previewOf({ title, body, caption }: ShownIdea): string | undefined {
 
 function bylineOf(idea: ShownIdea): string {
   const length = idea.mediaDurationSec ? ` ${formatDuration(idea.mediaDurationSec)}` : '';
-  // The isolate keeps a right-to-left name from turning the rest of the line around.
-  const author = isShared(idea) ? `\u2068${idea.author.displayName}\u2069 · ` : '';
+  // The marks keep a right-to-left name from turning the rest of the line around.
+  const author = isShared(idea) ? `\u200E\u2068${idea.author.displayName}\u2069 · ` : '';
   return `${author}${TYPE_NAMES[idea.type]}${length} · ${ago(idea.createdAt)}`;
 }
 

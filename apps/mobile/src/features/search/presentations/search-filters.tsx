@@ -6,30 +6,24 @@ import { useMe } from '@/features/auth';
 import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { useGroups } from '@/features/group';
 import { fetchAll } from '@/shared/infra/paging';
-import { ActionMenu, Chip, choicesOf, type IconName, useSheet } from '@/shared/ui';
+import { ActionMenu, Chip, choicesOf, useSheet } from '@/shared/ui';
 
 export type Filters = Partial<Pick<SearchQuery, 'type' | 'groupId' | 'authorId' | 'archived'>>;
 
 interface MenuChipProps {
   name: string;
-  icon: IconName;
   options: { id: string; name: string }[];
   value: string | undefined;
   onChange: (id: string | undefined) => void;
 }
 
-function MenuChip({ name, icon, options, value, onChange }: MenuChipProps): ReactElement {
+function MenuChip({ name, options, value, onChange }: MenuChipProps): ReactElement {
   const menu = useSheet();
   const chosen = options.find(({ id }) => id === value);
   const any = { id: undefined, name: `Any ${name.toLowerCase()}` };
   return (
     <>
-      <Chip
-        icon={icon}
-        label={chosen?.name ?? name}
-        selected={value !== undefined}
-        onPress={menu.show}
-      />
+      <Chip label={chosen?.name ?? name} selected={value !== undefined} onPress={menu.show} />
       <ActionMenu
         {...menu.control}
         title={name}
@@ -78,14 +72,12 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactE
       />
       <MenuChip
         name="Group"
-        icon="folder-outline"
         options={useGroups()}
         value={filters.groupId}
         onChange={(groupId) => change({ groupId })}
       />
       <MenuChip
         name="Author"
-        icon="person-outline"
         options={useAuthors()}
         value={filters.authorId}
         onChange={(authorId) => change({ authorId })}

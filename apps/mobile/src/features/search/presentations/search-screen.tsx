@@ -1,6 +1,6 @@
 import { searchQuery } from '@ideas/contract';
 import { type ReactElement, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { IdeaList } from '@/features/idea/presentations/idea-list';
 import { EmptyState, Field, Screen } from '@/shared/ui';
 import { type Filters, SearchFilters } from './search-filters';
@@ -56,11 +56,13 @@ export function SearchScreen(): ReactElement {
           }
         />
       ) : (
-        <EmptyState
-          icon="search-outline"
-          title="Find any idea"
-          message="Type a word or pick a filter, to search your own ideas and those shared with you."
-        />
+        <ScrollView keyboardShouldPersistTaps="handled">
+          <EmptyState
+            icon="search-outline"
+            title="Find any idea"
+            message="Type a word or pick a filter, to search your own ideas and those shared with you."
+          />
+        </ScrollView>
       )}
     </Screen>
   );
