@@ -23,3 +23,8 @@ export function ago(moment: string | Date): string {
   if (now.diff(then, 'day') < RECENT_DAYS) return then.from(now);
   return then.format(then.isSame(now, 'year') ? 'D MMM' : 'D MMM YYYY');
 }
+
+/** Keeps a right-to-left name from turning the sentence around it. */
+export function isolated(name: string): string {
+  return `\u200E\u2068${name}\u2069`;
+}

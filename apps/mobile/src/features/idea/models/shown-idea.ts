@@ -12,6 +12,11 @@ export interface ServerIdeas {
   hasMore: boolean;
 }
 
+/** An own idea has revision 0 until its create has arrived. */
+export function isOnServer(idea: Idea): boolean {
+  return idea.revision > 0;
+}
+
 function sorted<Item extends Idea>(ideas: Item[], sort: IdeaSort): Item[] {
   const best = [(idea: Item) => idea.ratingAvg ?? 0, 'ratingCount'] as const;
   return orderBy(ideas, [...(sort === 'rating' ? best : []), 'createdAt', 'id'], ['desc']);

@@ -4,7 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { formatDuration, IdeaThumbnail } from '@/features/media';
-import { ago } from '@/shared/lib/wording';
+import { ago, isolated } from '@/shared/lib/wording';
 import { Icon, Text } from '@/shared/ui';
 import type { ShownIdea } from '../models/shown-idea';
 import { FeedbackTags, StandingTags } from './idea-tags';
@@ -19,8 +19,7 @@ function previewOf({ title, body, caption }: ShownIdea): string | undefined {
 
 function bylineOf(idea: ShownIdea): string {
   const length = idea.mediaDurationSec ? ` ${formatDuration(idea.mediaDurationSec)}` : '';
-  // The marks keep a right-to-left name from turning the rest of the line around.
-  const author = isShared(idea) ? `\u200E\u2068${idea.author.displayName}\u2069 · ` : '';
+  const author = isShared(idea) ? `${isolated(idea.author.displayName)} · ` : '';
   return `${author}${TYPE_NAMES[idea.type]}${length} · ${ago(idea.createdAt)}`;
 }
 

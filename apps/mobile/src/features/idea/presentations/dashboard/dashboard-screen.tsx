@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSummary } from '@/features/auth';
+import { ToRateCard } from '@/features/rating';
 import { useDashboardIdeas, useSyncStatus } from '@/features/sync';
 import { useOnline } from '@/shared/infra/connectivity';
 import { itemsOf } from '@/shared/infra/paging';
@@ -76,6 +77,7 @@ export function DashboardScreen(): ReactElement {
         <EmailBanner />
         <SyncBanner />
       </View>
+      <ToRateCard />
       {recent.length === 0 &&
         (mayHaveIdeas ? <Skeleton /> : <EmptyState icon={LISTS.own.icon} {...LISTS.own.empty} />)}
       <Shelf view="own" title="Recent ideas" ideas={recent} />

@@ -2,7 +2,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TYPE_NAMES } from '@/features/capture/models/idea-form';
+import { CommentThread } from '@/features/comment';
 import { GroupPicker } from '@/features/group';
+import { FeedbackPanel } from '@/features/rating';
 import { type LocalIdea, ownIdeas } from '@/features/sync';
 import {
   ActionMenu,
@@ -83,6 +85,8 @@ export function OwnDetail({ idea }: { idea: LocalIdea }): ReactElement {
         <IdeaContent idea={idea} />
         <GroupRow groupId={idea.groupId} onPress={groups.show} />
       </View>
+      <FeedbackPanel idea={idea} />
+      <CommentThread idea={idea} />
       <ActionMenu
         {...menu.control}
         title={idea.title}

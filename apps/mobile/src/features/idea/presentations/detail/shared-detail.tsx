@@ -3,7 +3,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TYPE_NAMES } from '@/features/capture/models/idea-form';
+import { CommentThread } from '@/features/comment';
 import { GroupPicker } from '@/features/group';
+import { RatingSection } from '@/features/rating';
 import { ActionMenu, Banner, IconButton, Screen, useSheet } from '@/shared/ui';
 import { patchSharedIdea, refreshLists } from '../../repositories/idea-cache';
 import { fileSharedIdea } from '../../repositories/idea-queries';
@@ -33,6 +35,8 @@ export function SharedDetail({ idea }: { idea: SharedIdea }): ReactElement {
         <IdeaContent idea={idea} />
         <GroupRow groupId={idea.groupId} onPress={groups.show} />
       </View>
+      <RatingSection idea={idea} />
+      <CommentThread idea={idea} />
       <ActionMenu
         {...menu.control}
         title={idea.title}

@@ -1,0 +1,1 @@
+export { MyCommentsScreen as default } from '@/features/comment/presentations/my-comments-screen';
