@@ -5,6 +5,7 @@ generator client {
   provider     = "prisma-client"
   output       = "../src/generated"
   moduleFormat = "cjs"
+  compilerBuild = "small"
 }
 
 datasource db {
