@@ -5,6 +5,7 @@ export { Button, IconButton } from './button';
 export { Card, Section } from './card';
 export { Chip, Tag } from './chip';
 export { ConfirmHost, confirm } from './confirm';
+export { Failure } from './failure';
 export { Field, FormField } from './field';
 export { Icon, type IconName } from './icon';
 export { List, PagedList } from './list';
