@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useNews } from '@/bootstrap/use-news';
 import { useListsFollowSync } from '@/features/idea/presentations/use-lists-follow-sync';
 
 /** A screen that a link opens has the tabs behind it. */
@@ -9,6 +10,7 @@ const EDITOR = { animation: 'slide_from_bottom' } as const;
 
 export default function AppLayout(): ReactElement {
   useListsFollowSync();
+  useNews();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

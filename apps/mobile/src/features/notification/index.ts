@@ -1,0 +1,2 @@
+export { useAlerts } from './presentations/use-alerts';
+export { pushFeed } from './services/push-feed';
