@@ -26,6 +26,17 @@ onDatabases((api) => {
       expect(await ada.all('/ideas')).toEqual([]);
     });
 
+    test("a device's delete also stops a create that arrives after it, and touches nobody else's idea", async () => {
+      const [ada, ben] = await signUpAll(api, 'Ada', 'Ben');
+      const [late, bens] = [randomUUID(), await ben.note()];
+      for (const id of [late, bens.id]) await ada.delete(`/ideas/${id}?baseRevision=1`);
+      await expect(ada.note('Late', { id: late })).rejects.toMatchObject({ code: 'IDEA_DELETED' });
+      expect([await ben.all('/ideas'), (await ada.get('/ideas/changes')).items]).toEqual([
+        [bens],
+        [],
+      ]);
+    });
+
     test('limits count code points, and a refusal names its cause', async () => {
       const ada = await api.signUp('Ada');
       expect((await ada.note('😀'.repeat(80), { body: '😀'.repeat(5000) })).body).toHaveLength(

@@ -116,9 +116,13 @@ export async function recordEdit(tx: Transaction, ideaId: string, opId: string):
 }
 
 /** Its shares, ratings, comments and notifications go by cascade, and its file by the sweep. */
-export async function deleteIdea(tx: Transaction, id: string): Promise<void> {
+export async function deleteIdea(tx: Transaction, ownerId: string, id: string): Promise<void> {
   await discardMedia(tx, id);
+  await tx.rows(sql`DELETE FROM idea WHERE id = ${id}`);
+  await markDeleted(tx, ownerId, id);
+}
+
+export async function markDeleted(tx: Transaction, ownerId: string, id: string): Promise<void> {
   await tx.rows(sql`
-    WITH gone AS (DELETE FROM idea WHERE id = ${id} RETURNING owner_id, id)
-    INSERT INTO deleted_idea (owner_id, id) SELECT * FROM gone`);
+    INSERT INTO deleted_idea (owner_id, id) VALUES (${ownerId}, ${id}) ON CONFLICT DO NOTHING`);
 }

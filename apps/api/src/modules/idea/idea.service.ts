@@ -16,6 +16,7 @@ import {
   findOwnIdea,
   type IdeaFields,
   insertIdea,
+  markDeleted,
   recordEdit,
   updateIdea,
   wasDeleted,
@@ -94,22 +95,24 @@ export class IdeaService {
     });
   }
 
-  async delete(ownerId: string, id: string, baseRevision?: number): Promise<void> {
-    try {
-      await this.db.transaction(async (tx) => {
+  delete(ownerId: string, id: string, baseRevision?: number): Promise<void> {
+    return this.db.transaction(async (tx) => {
+      try {
         const { idea } = await this.access.toWrite(tx, ownerId, id, 'manage');
         if (isStale(idea, baseRevision)) await this.keepPrivateCopy(tx, idea);
         await this.remove(tx, idea);
-      });
-    } catch (error) {
-      const gone = error instanceof Problem && error.code === 'NOT_FOUND';
-      if (!gone || !(await wasDeleted(this.db, ownerId, id))) throw error;
-    }
+      } catch (error) {
+        if (!(error instanceof Problem && error.code === 'NOT_FOUND')) throw error;
+        // A device can delete an idea whose create is still on its way.
+        if (baseRevision !== undefined) await markDeleted(tx, ownerId, id);
+        else if (!(await wasDeleted(tx, ownerId, id))) throw error;
+      }
+    });
   }
 
   /** The caller holds the owner's lock. */
   async remove(tx: Transaction, idea: Audience): Promise<void> {
-    await deleteIdea(tx, idea.id);
+    await deleteIdea(tx, idea.owner_id, idea.id);
     this.access.announce(tx, idea);
     tx.afterCommit(() => this.jobs.soon(MEDIA_SWEEP));
   }
