@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { Screen } from '@/shared/ui';
-
-export default function FriendsTab(): ReactElement {
-  return <Screen kind="tab" title="Friends" />;
-}
+export { FriendsScreen as default } from '@/features/friend/presentations/friends-screen';

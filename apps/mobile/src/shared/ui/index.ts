@@ -9,6 +9,7 @@ export { Failure } from './failure';
 export { Field, FormField } from './field';
 export { Icon, type IconName } from './icon';
 export { List, PagedList } from './list';
+export { PersonRow } from './person-row';
 export { Row, SwitchRow } from './row';
 export { goBack, Screen } from './screen';
 export { ActionMenu, choicesOf, type MenuItem, Sheet, type SheetControl, useSheet } from './sheet';

@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
+import { isLeaving } from '@/features/share/repositories/leaving';
 import { syncNow, useOwnIdea } from '@/features/sync';
 import { EmptyState, ErrorState, goBack, Screen, Skeleton, toast } from '@/shared/ui';
 import { sharedIdeaQuery } from '../../repositories/idea-queries';
@@ -19,16 +20,17 @@ function useOneSync(isNeeded: boolean): { isSyncing: boolean } {
 }
 
 /** Closes the screen when the idea that it was showing goes. One that never showed says so. */
-function useCloseOnLoss(isShowing: boolean, isGone: boolean): void {
+function useCloseOnLoss(id: string, isShowing: boolean, isGone: boolean): void {
+  const client = useQueryClient();
   const [hasShown, setShown] = useState(false);
   const isFocused = useIsFocused();
   if (isShowing && !hasShown) setShown(true);
   const shouldClose = hasShown && isGone && isFocused;
   useEffect(() => {
     if (!shouldClose) return;
-    toast(GONE);
+    if (!isLeaving(client, id)) toast(GONE);
     goBack();
-  }, [shouldClose]);
+  }, [client, id, shouldClose]);
 }
 
 function Detail({ id }: { id: string }): ReactElement {
@@ -37,7 +39,7 @@ function Detail({ id }: { id: string }): ReactElement {
   const shared = useQuery({ ...sharedIdeaQuery(id), enabled: isNotOwn });
   const isNowhere = isNotOwn && shared.data === null;
   const { isSyncing } = useOneSync(isNowhere);
-  useCloseOnLoss(Boolean(own.idea ?? shared.data), isNowhere);
+  useCloseOnLoss(id, Boolean(own.idea ?? shared.data), isNowhere);
 
   if (own.idea) return <OwnDetail idea={own.idea} />;
   if (shared.data) return <SharedDetail idea={shared.data} />;

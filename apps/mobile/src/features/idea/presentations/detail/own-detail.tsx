@@ -5,6 +5,7 @@ import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { CommentThread } from '@/features/comment';
 import { GroupPicker } from '@/features/group';
 import { FeedbackPanel } from '@/features/rating';
+import { ShareButton } from '@/features/share';
 import { type LocalIdea, ownIdeas } from '@/features/sync';
 import {
   ActionMenu,
@@ -53,6 +54,7 @@ export function OwnDetail({ idea }: { idea: LocalIdea }): ReactElement {
   return (
     <Screen
       title={TYPE_NAMES[idea.type]}
+      footer={<ShareButton idea={idea} />}
       actions={
         <>
           <IconButton

@@ -6,6 +6,8 @@ import { TYPE_NAMES } from '@/features/capture/models/idea-form';
 import { CommentThread } from '@/features/comment';
 import { GroupPicker } from '@/features/group';
 import { RatingSection } from '@/features/rating';
+import { ReportSheet } from '@/features/report';
+import { LeaveSheet } from '@/features/share';
 import { ActionMenu, Banner, IconButton, Screen, useSheet } from '@/shared/ui';
 import { patchSharedIdea, refreshLists } from '../../repositories/idea-cache';
 import { fileSharedIdea } from '../../repositories/idea-queries';
@@ -17,6 +19,8 @@ export function SharedDetail({ idea }: { idea: SharedIdea }): ReactElement {
   const client = useQueryClient();
   const menu = useSheet();
   const groups = useSheet();
+  const report = useSheet();
+  const leave = useSheet();
   const filing = useMutation({
     mutationFn: (groupId: string | null) => fileSharedIdea(idea.id, groupId),
     onSuccess: (_, groupId) => {
@@ -40,8 +44,14 @@ export function SharedDetail({ idea }: { idea: SharedIdea }): ReactElement {
       <ActionMenu
         {...menu.control}
         title={idea.title}
-        items={[{ title: 'File in a group', icon: 'folder-outline', onPress: groups.show }]}
+        items={[
+          { title: 'File in a group', icon: 'folder-outline', onPress: groups.show },
+          { title: 'Report', icon: 'flag-outline', onPress: report.show },
+          { title: 'Leave', icon: 'exit-outline', danger: true, onPress: leave.show },
+        ]}
       />
+      <ReportSheet {...report.control} target={{ ideaId: idea.id }} />
+      <LeaveSheet {...leave.control} shareId={idea.share.id} idea={idea} />
       <GroupPicker {...groups.control} value={idea.groupId} onChange={filing.mutate} />
     </Screen>
   );

@@ -1,0 +1,2 @@
+export { LeaveSheet } from './presentations/leave-sheet';
+export { ShareButton } from './presentations/share-button';
