@@ -13,10 +13,11 @@ const CALLS = {
   microphone: { check: getRecordingPermissionsAsync, ask: requestRecordingPermissionsAsync },
 };
 
-/** Never prompts. Android asks again after a first refusal, so that one does not count. */
-export async function checkAccess(resource: Resource): Promise<Access> {
+/** Never prompts. Null while the system would still ask, as Android does after a first refusal. */
+export async function checkAccess(resource: Resource): Promise<Access | null> {
   const { granted, canAskAgain } = await CALLS[resource].check();
-  return granted || canAskAgain ? 'open' : 'denied';
+  if (granted) return 'open';
+  return canAskAgain ? null : 'denied';
 }
 
 export async function requestAccess(resource: Resource): Promise<Access> {

@@ -4,6 +4,7 @@ import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { AppState, Linking } from 'react-native';
 import { VoiceField } from './voice-field';
 
+jest.spyOn(console, 'info').mockImplementation(() => {});
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-audio', () => ({
   AudioQuality: {},
@@ -16,6 +17,11 @@ jest.mock('expo-audio', () => ({
 const NOTICE = 'Microphone access is off';
 const recorder = { live: null, note: null, start: jest.fn() };
 const recordButton = () => screen.getByRole('button', { name: 'Record' });
+
+const comeBack = () =>
+  act(async () => {
+    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
+  });
 
 function show(permission) {
   getRecordingPermissionsAsync.mockResolvedValue(permission);
@@ -34,9 +40,7 @@ test('check 11: a denied microphone links to settings, and works on coming back'
   expect(openSettings).toHaveBeenCalled();
 
   getRecordingPermissionsAsync.mockResolvedValue({ granted: true });
-  await act(async () => {
-    for (const [, listener] of AppState.addEventListener.mock.calls) listener('active');
-  });
+  await comeBack();
   expect(screen.queryByText(NOTICE)).toBeNull();
   expect(recordButton()).toBeEnabled();
 });
@@ -48,5 +52,7 @@ test('the system asks only at the first tap, and a refusal records nothing', asy
   expect(requestRecordingPermissionsAsync).not.toHaveBeenCalled();
   fireEvent.press(recordButton());
   await screen.findByText(NOTICE);
+  await comeBack();
+  expect(recordButton()).toBeDisabled();
   expect(recorder.start).not.toHaveBeenCalled();
 });

@@ -20,7 +20,10 @@ interface AccessControl {
 
 export function useAccess(resource: Resource): AccessControl {
   const [access, setAccess] = useState<Access>('open');
-  const check = useCallback(() => checkAccess(resource).then(setAccess), [resource]);
+  const check = useCallback(async () => {
+    const found = await checkAccess(resource);
+    if (found) setAccess(found);
+  }, [resource]);
   useEffect(() => {
     void check();
     const comingBack = AppState.addEventListener('change', (state) => {
