@@ -1,4 +1,4 @@
-import { button, expect, expectAccessible, photograph, shown, test, writeNote } from './support';
+import { button, expect, expectAccessible, photograph, shown, test } from './support';
 import {
   expectPlayback,
   field,
@@ -189,7 +189,7 @@ test('the form names what is wrong, and an edit reaches the server and another t
 }) => {
   const ada = await api.signUp('Ada');
   const group = await ada.post('/groups', { name: 'Garden' });
-  const { id } = await writeNote(ada, 'Old title', { body: 'Old text' });
+  const { id } = await ada.note('Old title', { body: 'Old text' });
   const page = await device(ada, { path: '/idea/new' });
   await button(page, 'Save').click();
   await expect(shown(page, 'Write your idea first.')).toBeVisible();

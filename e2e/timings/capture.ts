@@ -1,4 +1,4 @@
-import { button, expect, shown, test, writeNote } from '../support';
+import { button, expect, shown, test } from '../support';
 import { field, reopen } from '../support/capturing';
 
 const SAMPLES = 9;
@@ -42,7 +42,7 @@ async function timeSave(page, title) {
 async function accountWith(count, { api, device }) {
   const user = await api.signUp('Ada');
   for (let index = 1; index <= count; index++) {
-    await writeNote(user, `Idea ${index}.`, { body: 'A few lines about it. '.repeat(15) });
+    await user.note(`Idea ${index}.`, { body: 'A few lines about it. '.repeat(15) });
   }
   const page = await device(user);
   await expect(shown(page, `Idea ${count}.`)).toBeVisible({ timeout: 300_000 });
