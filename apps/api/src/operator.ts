@@ -6,6 +6,7 @@ import { exitWith } from './common/config/exit';
 import { StartError } from './common/config/settings';
 import { LiveBus } from './common/live/live-bus';
 import { Problem } from './common/problem';
+import { Eraser } from './modules/account-deletion/eraser';
 import { ReportService } from './modules/moderation/report.service';
 
 interface Command {
@@ -21,6 +22,13 @@ function reportId(argument: string | undefined): string {
 }
 
 const COMMANDS = new Map<string, Command>([
+  [
+    'deletions',
+    {
+      help: 'list the accounts that are pending, being erased or overdue',
+      run: (app) => app.get(Eraser).list(),
+    },
+  ],
   ['reports', { help: 'list the open reports', run: (app) => app.get(ReportService).listOpen() }],
   [
     'take-down',

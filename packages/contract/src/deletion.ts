@@ -16,3 +16,7 @@ export type DeletionPreview = z.infer<typeof deletionPreview>;
 
 export const deletionReceipt = z.object({ deletionRequestedAt: instant, erasesAt: instant });
 export type DeletionReceipt = z.infer<typeof deletionReceipt>;
+
+export const EXPORT_FILE_NAME = 'idea-sharing-export.zip';
+/** Roughly how many bytes `GET /me/export` will send. It zips as it sends, so it has no length. */
+export const EXPORT_SIZE_HEADER = 'x-estimated-length';
