@@ -7,7 +7,7 @@ import { isOnServer } from '@/features/idea/models/shown-idea';
 import { useOnline } from '@/shared/infra/connectivity';
 import { messageOf } from '@/shared/infra/errors';
 import { counted, isolated } from '@/shared/lib/wording';
-import { Banner, Button, Card, Section, Skeleton, Text, useSheet } from '@/shared/ui';
+import { Banner, Button, Card, IconButton, Section, Skeleton, Text, useSheet } from '@/shared/ui';
 import type { Conversation } from '../models/thread';
 import { CommentField } from './comment-field';
 import { CommentMenu } from './comment-menu';
@@ -75,13 +75,27 @@ function ThreadField({
   autoFocus?: boolean;
 }): ReactElement {
   const { replyTo } = composer.draft;
+  if (!replyTo) return <CommentField composer={composer} label="Add a comment" />;
   return (
-    <CommentField
-      composer={composer}
-      autoFocus={autoFocus}
-      label={replyTo ? `Your reply to ${replyTo.name}` : 'Add a comment'}
-      onCancel={replyTo ? () => composer.edit({ replyTo: null }) : undefined}
-    />
+    <View>
+      <View className="flex-row items-center">
+        <Text variant="label" numberOfLines={1} className="flex-1 text-left">
+          {`Replying to ${isolated(replyTo.name)}`}
+        </Text>
+        <IconButton
+          icon="close"
+          color="soft"
+          label="Stop replying"
+          onPress={() => composer.edit({ replyTo: null })}
+        />
+      </View>
+      <CommentField
+        composer={composer}
+        autoFocus={autoFocus}
+        label={`Your reply to ${replyTo.name}`}
+        placeholder="Your reply"
+      />
+    </View>
   );
 }
 

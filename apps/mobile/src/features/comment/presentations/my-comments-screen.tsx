@@ -3,7 +3,7 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ago } from '@/shared/lib/wording';
-import { Card, EmptyState, IconButton, PagedList, Row, Screen, Text } from '@/shared/ui';
+import { Card, EmptyState, IconButton, IconTile, PagedList, Row, Screen, Text } from '@/shared/ui';
 import { myCommentsQuery } from '../repositories/comment-queries';
 import { useRemoveComment, useRemovedIds } from './use-remove-comment';
 
@@ -18,6 +18,7 @@ function MyCommentCard({
   return (
     <Card rows>
       <Row
+        leading={<IconTile icon={ideaTitle === null ? 'eye-off-outline' : 'bulb-outline'} />}
         title={ideaTitle ?? 'An idea that you can no longer see'}
         subtitle={ago(createdAt)}
         onPress={ideaTitle === null ? undefined : () => router.push(`/idea/${ideaId}`)}
@@ -30,7 +31,7 @@ function MyCommentCard({
           />
         }
       />
-      <Text selectable className="px-4 pb-3">
+      <Text selectable className="mx-4 border-hairline border-t py-3">
         {text}
       </Text>
     </Card>

@@ -31,7 +31,7 @@ export function SuggestionBox({ idea, isInvited }: SuggestionBoxProps): ReactEle
       <CommentField
         composer={composer}
         label={QUESTION}
-        placeholder="One thing to change or add"
+        placeholder="One thing to change"
         hint="Optional. Everyone who has this idea sees it as a comment."
         onSent={() => setSent(true)}
       />

@@ -22,7 +22,9 @@ export interface RatingQueue {
 /** Rating takes an idea off the server's list, so the one on screen is held until it is passed. */
 export function useRatingQueue(): RatingQueue {
   const query = useInfiniteQuery({ ...ideaListQuery({ view: 'to-rate' }), staleTime: 0 });
-  const [countAtStart] = useState(useSummary()?.toRate ?? 0);
+  const count = useSummary()?.toRate;
+  const [countAtStart, setCountAtStart] = useState(count);
+  if (countAtStart === undefined && count !== undefined) setCountAtStart(count);
   const [passed, setPassed] = useState<ReadonlySet<string>>(new Set());
   const [current, setCurrent] = useState<SharedIdea>();
 
@@ -42,7 +44,7 @@ export function useRatingQueue(): RatingQueue {
   return {
     current,
     place,
-    total: Math.max(place + upcoming.length, hasNextPage ? countAtStart : 0),
+    total: Math.max(place + upcoming.length, hasNextPage ? (countAtStart ?? 0) : 0),
     skipped: waiting.length,
     isAtEnd: !current && !hasNextPage && query.isFetchedAfterMount && query.isSuccess,
     query,
