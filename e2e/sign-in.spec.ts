@@ -122,6 +122,7 @@ test('signing out warns about unsynced work, and keeps it for the next sign-in',
   await page.getByRole('textbox', { name: 'Title' }).fill('Not sent yet');
   await button(page, 'Save').click();
   await button(page, 'Back').click();
+  await expect(shown(page, '1 idea failed to sync')).toBeVisible();
   await openTab(page, 'Profile');
   await button(page, 'Sign out').click();
   const question = page.getByRole('dialog', { name: 'Sign out?' });
@@ -141,6 +142,7 @@ test('signing out warns about unsynced work, and keeps it for the next sign-in',
 
   await page.unrouteAll();
   await signInAs(page, ada);
+  await button(page, 'Retry').click();
   await expect(button(page, /Not sent yet.*Synced/)).toBeVisible();
 });
 

@@ -11,7 +11,7 @@ export const accountHooks: AccountHooks = {
   async end({ id }, ending) {
     await stopSync();
     await match(ending)
-      .with({ reason: 'deleted-here' }, () => accountData.wipe(id))
+      .with({ reason: 'deleted-here' }, { reason: 'erased' }, () => accountData.wipe(id))
       .with({ reason: 'deleted-elsewhere' }, ({ erasesAt }) => accountData.holdUntil(id, erasesAt))
       .otherwise(() => accountData.keepOnlyUnsynced(id));
   },

@@ -11,7 +11,7 @@ export interface Account {
 }
 
 export type Ending =
-  | { reason: 'signed-out' | 'expired' | 'deleted-here' }
+  | { reason: 'signed-out' | 'expired' | 'deleted-here' | 'erased' }
   | { reason: 'deleted-elsewhere'; erasesAt: string };
 
 /** How the rest of the app follows the account. */

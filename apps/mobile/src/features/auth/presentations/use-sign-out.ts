@@ -10,7 +10,7 @@ async function askAndSignOut(accountId: string): Promise<void> {
     title: 'Sign out?',
     message:
       unsynced > 0
-        ? `${counted(unsynced, 'idea has', 'ideas have')} not synced yet. That work stays on this device, and is sent when you sign in here again.`
+        ? `${counted(unsynced, 'idea has', 'ideas have')} not synced yet. That work stays on this device for the next time that you sign in here.`
         : 'Your ideas stay in your account, and leave this device.',
     action: 'Sign out',
     destructive: unsynced > 0,

@@ -25,6 +25,12 @@ function EndingNotice({ ending }: { ending: Ending }): ReactElement | null {
         message="Until it is erased, you can sign in to keep it."
       />
     ))
+    .with('erased', () => (
+      <Banner
+        title="Your account has been erased"
+        message="Nothing of it is left on this device. You are welcome back any time."
+      />
+    ))
     .exhaustive();
 }
 
