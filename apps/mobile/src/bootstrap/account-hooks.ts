@@ -1,4 +1,5 @@
 import { match } from 'ts-pattern';
+import { discardLastExport } from '@/features/account-deletion/infra/export-file';
 import type { AccountHooks } from '@/features/auth/models/account';
 import { accountData, startSync, stopSync } from '@/features/sync';
 
@@ -14,5 +15,6 @@ export const accountHooks: AccountHooks = {
       .with({ reason: 'deleted-here' }, { reason: 'erased' }, () => accountData.wipe(id))
       .with({ reason: 'deleted-elsewhere' }, ({ erasesAt }) => accountData.holdUntil(id, erasesAt))
       .otherwise(() => accountData.keepOnlyUnsynced(id));
+    discardLastExport();
   },
 };
