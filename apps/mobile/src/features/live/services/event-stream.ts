@@ -7,12 +7,15 @@ export const SILENCE_LIMIT_MS = HEARTBEAT_MS * 2 + 5000;
 const FIRST_RETRY_MS = 500;
 const LONGEST_RETRY_MS = 30_000;
 const LONGEST_RETRY_ON_RESUME_MS = 5000;
+/** A stream that is cut sooner counts as a failure, since each opening refetches everything. */
+const STEADY_AFTER_MS = 5000;
 
 /** A connection to `GET /events` that reopens by itself. It starts paused. */
 export class EventStream {
   private connection: AbortController | null = null;
   private retry: ReturnType<typeof setTimeout> | undefined;
   private isWanted = false;
+  private hasOpened = false;
   private failures = 0;
   private triedAt = 0;
 
@@ -30,6 +33,7 @@ export class EventStream {
 
   pause(): void {
     this.isWanted = false;
+    if (this.hasOpened) this.failures = 0;
     clearTimeout(this.retry);
     this.connection?.abort();
     this.connection = null;
@@ -51,6 +55,8 @@ export class EventStream {
     this.triedAt = Date.now();
     this.failures += 1;
     connection.signal.addEventListener('abort', () => {
+      if (this.hasOpened && Date.now() - this.triedAt > STEADY_AFTER_MS) this.failures = 0;
+      this.hasOpened = false;
       if (this.isWanted) this.connectIn(this.backOff());
     });
     // The API client itself hands a 401 to the session, which pauses this stream.
@@ -76,6 +82,7 @@ export class EventStream {
     while (reader) {
       const { done, value } = await reader.read();
       if (done || signal.aborted) return;
+      this.hasOpened = true;
       expectSignOfLife();
       parser.feed(decoder.decode(value, { stream: true }));
     }
@@ -85,8 +92,6 @@ export class EventStream {
   private receive(data: string): void {
     const [, json] = attempt(() => JSON.parse(data));
     const event = liveEvent.safeParse(json).data;
-    if (!event) return;
-    this.failures = 0;
-    this.onEvent(event);
+    if (event) this.onEvent(event);
   }
 }
