@@ -5,8 +5,8 @@ import { ago } from '@/shared/lib/wording';
 import { Button, Card, IconTile, Row } from '@/shared/ui';
 
 const DIRECTIONS = {
-  sent: { icon: 'arrow-up', words: 'You shared', ending: 'Remove' },
-  received: { icon: 'arrow-down', words: 'They shared', ending: 'Leave' },
+  sent: { icon: 'arrow-up', words: 'Sent', ending: 'Remove' },
+  received: { icon: 'arrow-down', words: 'Received', ending: 'Leave' },
 } as const;
 
 interface FriendShareCardProps {

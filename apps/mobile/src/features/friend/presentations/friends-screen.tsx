@@ -93,7 +93,7 @@ export function FriendsScreen(): ReactElement {
         <Row
           leading={<IconTile icon="qr-code-outline" />}
           title="My invite code"
-          value={inviteCode}
+          subtitle={inviteCode}
           onPress={invite.show}
         />
       </Card>

@@ -61,7 +61,7 @@ export function AudienceList({ audience, onRemove, ...picks }: AudienceListProps
 
   return (
     <>
-      <View className="px-4 pt-1 pb-1.5">
+      <View className="px-4 py-1">
         <FriendSearch value={search} onChange={setSearch} />
       </View>
       {audience.candidates.length > 0 && (

@@ -124,13 +124,13 @@ export function ShareSheet({ idea, ...sheet }: SheetControl & { idea: LocalIdea 
         )
       }
     >
-      <View className="gap-2 px-4">
+      <View className="gap-2 px-4 pb-1">
         {!hasPro && !isEmpty && (
           <Banner
             tone="accent"
             icon="pause-circle-outline"
             title="Sharing needs Pro"
-            message="These friends can still read this idea. Upgrade to let them rate and comment, or to add more."
+            message="This idea is paused. Friends can read it, but not rate or comment."
             action={upgrade}
           />
         )}
