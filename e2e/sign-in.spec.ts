@@ -8,24 +8,9 @@ import {
   signInAs,
   test,
 } from './support';
-
-const PASSWORD = 'correct horse battery';
+import { PASSWORD, setUpProfile, signUp } from './support/steps';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-
-async function signUp(page, email) {
-  await button(page, 'Create account').click();
-  await page.locator('input[name=email]').fill(email);
-  await page.locator('input[name=password]').fill(PASSWORD);
-  await page.locator('input[name=terms]').check();
-  await page.locator('input[name=password]').press('Enter');
-}
-
-async function setUpProfile(page, name, handle) {
-  await page.getByRole('textbox', { name: 'Display name' }).fill(name);
-  await page.getByRole('textbox', { name: 'Handle' }).fill(handle);
-  await button(page, 'Continue').click();
-}
 
 async function mailed(api, address, pattern) {
   const find = async () =>
