@@ -87,7 +87,6 @@ test('a 401 returns to Welcome, and the next account sees nothing of the last', 
   await expect(button(page, /Ada's secret/)).toBeVisible();
 
   await ada.delete('/auth/session');
-  await page.reload();
   await expect(shown(page, 'You have been signed out')).toBeVisible();
   await expect
     .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
@@ -168,6 +167,5 @@ test('a mistyped address is changed and confirmed, and then resets the password'
   await signInAs(other, { email, password: PASSWORD });
   await expect(heading(other, 'Dashboard')).toBeVisible();
 
-  await page.reload();
   await expect(shown(page, 'You have been signed out')).toBeVisible();
 });
