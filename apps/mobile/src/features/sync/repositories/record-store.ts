@@ -1,4 +1,4 @@
-import { chunk, difference, union } from 'es-toolkit';
+import { chunk, difference, throttle, union } from 'es-toolkit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Device } from '@/core/ports/device';
 import { filesOf, hasFailed, type IdeaRecord, type LocalIdea } from '../models/idea-record';
@@ -7,6 +7,7 @@ import { cursorKey, frontKey, recordKey, storageLock } from '../models/storage-k
 import { parseVersioned } from '../models/versioned';
 
 const READ_BATCH = 250;
+const PROGRESS_MS = 100;
 
 export interface OwnIdeasState {
   /** At `front`, `ideas` holds what the Dashboard shows. At `all`, it holds every own idea. */
@@ -53,6 +54,8 @@ export class RecordStore {
   private loading: Promise<void> | null = null;
   private isClosed = false;
   private readonly stopListening: () => void;
+  /** Publishing looks at every idea, which a long outbox must not pay for at each change. */
+  private readonly publishProgress = throttle(() => this.publish(), PROGRESS_MS);
 
   constructor(
     private readonly device: Device,
@@ -68,6 +71,7 @@ export class RecordStore {
   close(): void {
     this.isClosed = true;
     this.stopListening();
+    this.publishProgress.cancel();
   }
 
   /** Reads only the Dashboard's ideas, so that opening takes no longer with thousands. */
@@ -105,7 +109,8 @@ export class RecordStore {
   markSending(id: string | null): void {
     if (this.sendingId === id) return;
     this.sendingId = id;
-    this.publish();
+    if (id) this.publishProgress();
+    else this.publish();
   }
 
   /** Brings these records in memory up to date with storage. */
@@ -137,7 +142,8 @@ export class RecordStore {
       const changed: Records = new Map([...after].filter(([id, next]) => next !== before.get(id)));
       await this.write(changed, cursor?.to ?? null);
       this.remember(changed);
-      if (changed.size > 0) this.publish();
+      if (this.isProgress(changed)) this.publishProgress();
+      else if (changed.size > 0) this.publish();
       if (cursor?.to) this.state.setState({ hasPulled: true });
 
       const filesIn = (records: Records): string[] =>
@@ -146,6 +152,11 @@ export class RecordStore {
       // The change is saved, and a file that is left behind only takes up room.
       if (unused.length > 0) await this.device.files.remove(unused).catch(() => undefined);
     });
+  }
+
+  /** Whether this only changes the idea that is being sent, whose end publishes in any case. */
+  private isProgress(changed: Records): boolean {
+    return changed.size === 1 && this.sendingId !== null && changed.has(this.sendingId);
   }
 
   private locked(task: () => Promise<void>): Promise<void> {
