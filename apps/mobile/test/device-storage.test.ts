@@ -143,3 +143,12 @@ test.each([
 ])('the title of a %s is prefilled (%#)', (type, text, title) => {
   expect(suggestTitle(type, text, new Date(2027, 0, 6, 9, 5))).toBe(title);
 });
+
+test('deleting an idea takes its unfinished edit along, and no other draft', async () => {
+  const id = await note('Doomed');
+  const edit = new DraftStore(phone.disk.open(), account, id);
+  for (const store of [edit, drafts()])
+    await store.saveText({ form: { title: 'Half' }, editing: null });
+  await phone.ideas.delete(id);
+  expect([await edit.load(), (await drafts().load()).form]).toEqual([null, { title: 'Half' }]);
+});

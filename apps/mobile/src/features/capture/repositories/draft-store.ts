@@ -3,6 +3,7 @@ import type { Device } from '@/core/ports/device';
 import type { LocalIdea } from '@/features/sync';
 import { draftKey, extensionOf } from '@/features/sync/models/storage-keys';
 import { parseVersioned } from '@/features/sync/models/versioned';
+import { removeUnder } from '@/features/sync/repositories/remove-under';
 import type { NewMedia } from '@/features/sync/services/own-ideas';
 import type { IdeaForm } from '../models/idea-form';
 
@@ -76,11 +77,7 @@ export class DraftStore {
   }
 
   clear(): Promise<void> {
-    const { files, values } = this.device;
-    return this.inTurn(async () => {
-      await values.remove(['text', ...MEDIA_TYPES].map((name) => this.key(name)));
-      await files.remove(await files.keys(this.prefix));
-    });
+    return this.inTurn(() => removeUnder(this.device, this.prefix));
   }
 
   private async readMedia(type: MediaType): Promise<DraftMedia | undefined> {

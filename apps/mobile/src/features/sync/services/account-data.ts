@@ -3,6 +3,7 @@ import { accountKey } from '@/core/ports/key-value-store';
 import { filesOf, type IdeaRecord, isDeleted } from '../models/idea-record';
 import { cursorKey, draftKey, HELD_PREFIX, recordKey, storageLock } from '../models/storage-keys';
 import { parseVersioned } from '../models/versioned';
+import { removeUnder } from '../repositories/remove-under';
 
 /** What happens to an account's data on this device when the account leaves it. */
 export class AccountData {
@@ -57,12 +58,8 @@ export class AccountData {
   }
 
   private async clear(accountId: string, isKept: (key: string) => boolean): Promise<void> {
-    const { values, files } = this.device;
     // Without its cursor, a device that stops halfway reads the whole feed again.
-    await values.remove([cursorKey(accountId)]);
-    for (const store of [values, files]) {
-      const keys = await store.keys(accountKey(accountId));
-      await store.remove(keys.filter((key) => !isKept(key)));
-    }
+    await this.device.values.remove([cursorKey(accountId)]);
+    await removeUnder(this.device, accountKey(accountId), isKept);
   }
 }

@@ -16,8 +16,9 @@ import {
   withOutbox,
 } from '../models/idea-record';
 import { differing } from '../models/reconcile';
-import { type MediaOwner, mediaFile } from '../models/storage-keys';
+import { draftKey, type MediaOwner, mediaFile } from '../models/storage-keys';
 import type { RecordStore } from '../repositories/record-store';
+import { removeUnder } from '../repositories/remove-under';
 
 export interface NewMedia {
   bytes: Uint8Array<ArrayBuffer>;
@@ -87,8 +88,9 @@ export class OwnIdeas {
     );
   }
 
-  delete(id: string): Promise<void> {
-    return this.store.update(id, (record) => {
+  /** An unfinished edit of the idea goes with it. */
+  async delete(id: string): Promise<void> {
+    await this.store.update(id, (record) => {
       if (isDeleted(record)) return record;
       // Behind an unconfirmed create nothing has been sent, and nothing needs to be.
       const kept = record.outbox[0]?.kind === 'create' ? withOutbox(record, []) : record;
@@ -97,6 +99,7 @@ export class OwnIdeas {
       const change: Change = { kind: 'delete', opId: this.device.newId(), seen };
       return withOutbox(kept, [...kept.outbox, change]);
     });
+    await removeUnder(this.device, draftKey(this.owner.id, `${id}/`));
   }
 
   retry(id: string): Promise<void> {
