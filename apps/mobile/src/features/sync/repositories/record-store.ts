@@ -108,8 +108,9 @@ export class RecordStore {
 
   markSending(id: string | null): void {
     if (this.sendingId === id) return;
+    const isMidRound = this.sendingId !== null && id !== null;
     this.sendingId = id;
-    if (id) this.publishProgress();
+    if (isMidRound) this.publishProgress();
     else this.publish();
   }
 
