@@ -101,11 +101,13 @@ test('the Dashboard shows the 10 latest of any wording, and See all reaches ever
   await ada.note('Repair café on Sundays', {
     body: 'Neighbours bring what broke, and someone who knows how shows them the fix.',
   });
+  await (await api.signUp('Cy')).post('/friends', { handle: ada.handle });
   const page = await device(ada);
 
   await expect(region(page, 'Recent ideas').getByRole('button', { name: /Private/ })).toHaveCount(
     10,
   );
+  await expect(page.getByRole('tab', { name: 'Friends, 1 request' })).toBeVisible();
   await expect(button(page, 'Notifications, 25 unread')).toBeVisible();
   await expectAccessible(page);
   await photograph(page, 'dashboard');

@@ -34,14 +34,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             aria-selected={selected}
             aria-label={badge > 0 ? `${label}, ${counted(badge, 'request')}` : label}
             onPress={() => navigation.navigate(name)}
-            className="min-h-14 flex-1 items-center justify-center gap-0.5 py-1 active:opacity-60"
+            className="min-h-14 flex-1 flex-col-reverse items-center justify-center gap-0.5 py-1 active:opacity-60"
           >
-            <View>
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
-              <View className="absolute -top-1 start-4">
-                <Badge count={badge} />
-              </View>
-            </View>
             <Text
               color={color}
               numberOfLines={1}
@@ -50,6 +44,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             >
               {label}
             </Text>
+            <View>
+              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={color} />
+              <View className="absolute -top-1 start-4">
+                <Badge count={badge} />
+              </View>
+            </View>
           </Pressable>
         );
       })}
