@@ -72,6 +72,26 @@ test('it catches up after a dropped stream, and on returning from the background
   await expect.poll(() => streams.streamsOf(null).length).toBe(1);
 });
 
+test('news that overtakes a slow first load is not lost', async ({ api, device }) => {
+  const [ada, bob] = [await api.signUp('Ada'), await api.signUp('Bob')];
+  const page = await device(bob, { path: '/../health' });
+  const [answered, released] = [Promise.withResolvers(), Promise.withResolvers()];
+  const hold = async (route) => {
+    const response = await route.fetch();
+    answered.resolve(null);
+    await released.promise;
+    await route.fulfill({ response });
+  };
+  await page.route('**/me/summary', hold);
+  await openLive(page);
+  await answered.promise;
+
+  await befriendAndShare(ada, bob);
+  await expect(shown(page, 'Solar kettle').first()).toBeVisible();
+  released.resolve(null);
+  await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
+});
+
 test('an opened idea reads offline, and is checked again on reconnecting', async ({
   api,
   person,
