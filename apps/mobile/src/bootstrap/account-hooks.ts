@@ -1,6 +1,7 @@
 import { match } from 'ts-pattern';
 import { discardLastExport } from '@/features/account-deletion/infra/export-file';
 import type { AccountHooks } from '@/features/auth/models/account';
+import { crashReports } from '@/features/crash-report';
 import { accountData, startSync, stopSync } from '@/features/sync';
 
 /** What starts and ends with a signed-in account. */
@@ -10,6 +11,8 @@ export const accountHooks: AccountHooks = {
   },
 
   async end({ id }, ending) {
+    // The next person to sign in here has not agreed.
+    void crashReports?.setEnabled(false);
     await stopSync();
     await match(ending)
       .with({ reason: 'deleted-here' }, { reason: 'erased' }, () => accountData.wipe(id))

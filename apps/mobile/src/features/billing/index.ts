@@ -1,2 +1,3 @@
 export { PlanCard } from './presentations/plan-card';
-export { useRestore } from './presentations/use-billing';
+export { SubscriptionRows } from './presentations/subscription-rows';
+export { useLatePurchases } from './presentations/use-billing';

@@ -3,7 +3,8 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Linking, View } from 'react-native';
 import { serverInfoQuery, useMe, useSignOut } from '@/features/auth';
-import { PlanCard, useRestore } from '@/features/billing';
+import { PlanCard, SubscriptionRows } from '@/features/billing';
+import { CrashReportsRow } from '@/features/crash-report';
 import { openPage } from '@/shared/lib/open-page';
 import { Card, Row, Screen, Section, toast } from '@/shared/ui';
 import { IdentityCard } from './identity-card';
@@ -23,7 +24,6 @@ function ContactRow(): ReactElement | null {
 
 export function ProfileScreen(): ReactElement {
   const { email, emailConfirmed } = useMe();
-  const { restore, isRestoring } = useRestore();
   const signOut = useSignOut();
   return (
     <Screen title="Profile" kind="tab">
@@ -44,13 +44,7 @@ export function ProfileScreen(): ReactElement {
             title="Notification settings"
             onPress={to('/settings/notifications')}
           />
-          <Row
-            icon="refresh-outline"
-            title="Restore purchases"
-            chevron={false}
-            disabled={isRestoring}
-            onPress={restore}
-          />
+          <SubscriptionRows />
         </Card>
       </Section>
       <Section title="Privacy">
@@ -58,6 +52,7 @@ export function ProfileScreen(): ReactElement {
           <Row icon="ban-outline" title="Blocked people" onPress={to('/settings/blocked')} />
           <Row icon="chatbubble-outline" title="My comments" onPress={to('/settings/comments')} />
           <Row icon="download-outline" title="Download my data" onPress={to('/settings/export')} />
+          <CrashReportsRow />
         </Card>
       </Section>
       <Section title="About">
