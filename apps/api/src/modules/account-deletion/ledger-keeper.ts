@@ -6,11 +6,17 @@ import { Log } from '../../common/log';
 import { Problem } from '../../common/problem';
 import { Database } from '../../database/database';
 import { first, sql, type Transaction } from '../../database/sql';
-import { AccountState } from './account-state';
+import { AccountState, type LockedAccount } from './account-state';
 import { LEDGER_NAME, Ledger, type LedgerEntry } from './ledger';
 
 export const UPDATE_LEDGER = 'update-ledger';
 const EVERY_HOUR = '0 * * * *';
+
+type Standing = Pick<LockedAccount, 'decidedAt' | 'erasing'>;
+
+function isNewTo({ decidedAt, erasing }: Standing, { event, at }: LedgerEntry): boolean {
+  return !erasing && (event === 'erased' || !decidedAt || new Date(decidedAt) < at);
+}
 
 /** Keeps the ledger up with the database, and a restored database up with the ledger. */
 @Injectable()
@@ -53,12 +59,14 @@ export class LedgerKeeper implements OnApplicationBootstrap {
   async catchUp(): Promise<void> {
     if (this.appliedSinceStart && !(await this.mayBeRestored())) return;
     const entries = await this.ledger.read();
-    const accounts = await this.db.rows<{ id: string; name: string }>(sql`
-      SELECT id, ${LEDGER_NAME} AS name FROM profile
+    const accounts = await this.db.rows<Standing & { id: string; name: string }>(sql`
+      SELECT id, ${LEDGER_NAME} AS name, deletion_decided_at AS "decidedAt", started_at IS NOT NULL AS erasing
+      FROM profile LEFT JOIN erasure ON profile_id = id
       WHERE ${LEDGER_NAME} IN (SELECT unnest(${[...entries.keys()]}::text[]))`);
-    for (const { id, name } of accounts) {
-      const entry = entries.get(name);
-      if (entry) await this.db.transaction((tx) => this.apply(tx, id, entry));
+    for (const account of accounts) {
+      const entry = entries.get(account.name);
+      if (!entry || !isNewTo(account, entry)) continue;
+      await this.db.transaction((tx) => this.apply(tx, account.id, entry));
     }
     await this.db.rows(sql`
       WITH earlier AS (DELETE FROM ledger_applied)
@@ -70,13 +78,14 @@ export class LedgerKeeper implements OnApplicationBootstrap {
     return !(await first(this.db, sql`SELECT 1 FROM ledger_applied WHERE xmin = written_by`));
   }
 
-  private async apply(tx: Transaction, id: string, { event, at }: LedgerEntry): Promise<void> {
+  private async apply(tx: Transaction, id: string, entry: LedgerEntry): Promise<void> {
+    const { event, at } = entry;
     const account = await this.state.lock(tx, id);
-    if (!account || account.erasing) return;
+    if (!account || !isNewTo(account, entry)) return;
     if (event === 'erased') {
       if (!account.requestedAt) await this.state.decide(tx, account, 'requested', at);
       await this.state.beginErasure(tx, account, { mailWhenDone: false });
-    } else if (!account.decidedAt || new Date(account.decidedAt) < at) {
+    } else {
       await this.state.decide(tx, account, event, at);
       if (event === 'requested') await this.state.signOut(tx, account, erasureDate(at));
       // The request that came before ended these sign-ins, and the backup brought them back.
