@@ -1,7 +1,6 @@
 import { NestFactory } from '@nestjs/core';
 import type { NestFastifyApplication } from '@nestjs/platform-fastify';
-import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
-import { cleanupOpenApiDoc, ZodValidationPipe } from 'nestjs-zod';
+import { ZodValidationPipe } from 'nestjs-zod';
 import { applicationOn, openGround, type Substitutes } from './application';
 import { StartError } from './common/config/settings';
 import { createHttpAdapter } from './common/http/http-adapter';
@@ -9,6 +8,7 @@ import { ProblemFilter } from './common/http/problem.filter';
 import { Jobs } from './common/jobs/jobs';
 import { LiveBus } from './common/live/live-bus';
 import { EventStreams } from './modules/notification/event-streams';
+import { serveReference } from './modules/site/reference';
 import { serveWebApp } from './modules/site/web-app';
 
 export interface Server {
@@ -19,24 +19,6 @@ export interface Server {
 }
 
 const SHUTDOWN_GRACE_MS = 15_000;
-
-function serveReference(app: NestFastifyApplication): void {
-  const about = new DocumentBuilder()
-    .setTitle('Idea Sharing API')
-    .setVersion('1')
-    .addBearerAuth({ type: 'http', bearerFormat: 'opaque' })
-    .addSecurityRequirements('bearer')
-    .build();
-  SwaggerModule.setup(
-    'docs',
-    app,
-    () => cleanupOpenApiDoc(SwaggerModule.createDocument(app, about)),
-    {
-      customSiteTitle: 'Idea Sharing API',
-      swaggerOptions: { validatorUrl: null },
-    },
-  );
-}
 
 export async function startServer(
   env: NodeJS.ProcessEnv,
