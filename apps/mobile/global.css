@@ -98,3 +98,10 @@
 @theme inline static {
   --color-default-hover: var(--default);
 }
+
+/* A phone's field has no corner to drag. */
+@layer base {
+  textarea {
+    resize: none;
+  }
+}
