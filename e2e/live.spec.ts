@@ -75,20 +75,15 @@ test('it catches up after a dropped stream, and on returning from the background
 test('news that overtakes a slow first load is not lost', async ({ api, device }) => {
   const [ada, bob] = [await api.signUp('Ada'), await api.signUp('Bob')];
   const page = await device(bob, { path: '/../health' });
-  const [answered, released] = [Promise.withResolvers(), Promise.withResolvers()];
-  const hold = async (route) => {
-    const response = await route.fetch();
-    answered.resolve(null);
-    await released.promise;
-    await route.fulfill({ response });
-  };
-  await page.route('**/me/summary', hold);
+  const held = [];
+  const hold = async (route) => held.push({ route, response: await route.fetch() });
+  await page.route('**/me/summary', hold, { times: 1 });
   await openLive(page);
-  await answered.promise;
+  await expect.poll(() => held.length).toBe(1);
 
   await befriendAndShare(ada, bob);
   await expect(shown(page, 'Solar kettle').first()).toBeVisible();
-  released.resolve(null);
+  await held[0].route.fulfill({ response: held[0].response });
   await expect(button(page, 'Notifications, 1 unread')).toBeVisible();
 });
 
