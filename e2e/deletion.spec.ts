@@ -54,9 +54,11 @@ async function confirmDeletion(page) {
   await button(page.getByRole('dialog'), 'Delete account').click();
 }
 
-/** An idea that the server never gets. */
+/** An idea that the server never gets. This refusal uses up none of its attempts. */
 async function captureUnsynced(page, title) {
-  await page.route('**/ideas', (route) => route.abort());
+  await page.route('**/ideas', (route) =>
+    route.fulfill({ status: 429, json: { code: 'TOO_FAST', message: 'Wait.' } }),
+  );
   await startIdea(page);
   await field(page, 'Title').fill(title);
   await save(page);
@@ -113,6 +115,13 @@ test('check 12: deleting signs out and wipes the device, and signing in shows th
   }
   await expectAccessible(page);
   await photograph(page, 'delete');
+  await page.evaluate(() => {
+    window.open = (url) => {
+      window.opened = url;
+    };
+  });
+  await button(page, 'Open store').click();
+  expect(await page.evaluate(() => window.opened)).toContain('/account/subscriptions');
   await button(page, 'Delete my account').click();
   await photograph(page, 'delete-confirm');
   await button(page.getByRole('dialog'), 'Cancel').click();

@@ -29,6 +29,19 @@ onDatabases((api) => {
       ideas: 0,
       subscribedThrough: null,
     });
+
+    // A store that is retrying a payment gives no Pro, and may still charge.
+    for (const [standing, expected] of [
+      ['suspended', 'local'],
+      ['last-period', null],
+      ['ended', null],
+    ]) {
+      await api.sql(
+        "UPDATE store_purchase SET standing = $2, expires_at = 'epoch' WHERE profile_id = $1",
+        [ada.id, standing],
+      );
+      expect((await ada.get('/me/deletion-preview')).subscribedThrough).toBe(expected);
+    }
   });
 
   test('a request ends every sign-in, code, device token and stream, and mails how to undo it', async () => {

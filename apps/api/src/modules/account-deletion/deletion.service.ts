@@ -39,7 +39,8 @@ export class DeletionService {
         (SELECT count(*) FROM comment WHERE author_id = ${id} AND text IS NOT NULL) AS comments,
         (SELECT count(*) FROM rating WHERE rater_id = ${id}) AS ratings,
         (SELECT count(*) FROM ${friendshipsOf(id, 'accepted')} f) AS friends,
-        (SELECT store FROM store_purchase WHERE profile_id = ${id} AND expires_at > ${now}
+        (SELECT store FROM store_purchase WHERE profile_id = ${id}
+          AND (standing IN ('renewing', 'suspended') OR standing = 'last-period' AND expires_at > ${now})
           ORDER BY expires_at DESC LIMIT 1) AS "subscribedThrough"
       FROM idea WHERE owner_id = ${id}`,
     );

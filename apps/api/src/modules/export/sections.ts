@@ -9,7 +9,7 @@ export type Row = Record<string, string | number | boolean | null>;
 export interface Section {
   name: string;
   title: string;
-  /** Has a column `key` that is unique and indexed, and is not exported. */
+  /** Has a column `key`, a uuid that finds one row and is not exported. */
   rows: Sql;
   order: Sql;
 }
@@ -22,9 +22,11 @@ export async function* batchesOf(db: Queryable, { rows, order }: Section): Async
   const keys = await db.rows<Row>(sql`SELECT key FROM (${rows}) r ORDER BY ${order}, key`);
   for (let start = 0; start < keys.length; start += ROWS_AT_ONCE) {
     const wanted = keys.slice(start, start + ROWS_AT_ONCE).map(({ key }) => key);
-    const batch = await db.rows<Row>(
-      sql`SELECT * FROM (${rows}) r WHERE key = ANY(${wanted}) ORDER BY ${order}, key`,
-    );
+    // OFFSET 0 forces a look-up per key. Otherwise each batch reads all of the person's rows.
+    const batch = await db.rows<Row>(sql`
+      SELECT r.* FROM unnest(${wanted}::uuid[]) WITH ORDINALITY wanted (key, place),
+        LATERAL (SELECT * FROM (${rows}) r WHERE r.key = wanted.key OFFSET 0) r
+      ORDER BY place`);
     if (batch.length > 0) yield batch.map(({ key: _, ...row }) => row);
   }
 }
@@ -128,15 +130,15 @@ export function recordsOf(id: string): Section[] {
     section(
       'purchases',
       'Purchases',
-      sql`SELECT store || transaction_id AS key, store, transaction_id AS "transactionId",
-          expires_at AS "expiresAt"
+      sql`SELECT md5(store || transaction_id)::uuid AS key, store, transaction_id AS "transactionId",
+          standing, expires_at AS "expiresAt"
         FROM store_purchase WHERE profile_id = ${id}`,
       sql`"expiresAt" DESC`,
     ),
     section(
       'sign-ins',
       'Sign-ins',
-      sql`SELECT t.token_hash AS key, platform, token AS "pushToken", ${created}, last_used_at AS "lastUsedAt"
+      sql`SELECT md5(t.token_hash)::uuid AS key, platform, token AS "pushToken", ${created}, last_used_at AS "lastUsedAt"
         FROM session t LEFT JOIN device_token ON session_hash = t.token_hash WHERE profile_id = ${id}`,
     ),
     section(

@@ -31,7 +31,7 @@ function SubscriptionBanner({ store }: { store: Store }): ReactElement {
       title="This does not cancel Pro"
       message={`${name} keeps billing you until you cancel there.`}
       action={{
-        label: 'Manage subscription',
+        label: 'Open store',
         onPress: () => Linking.openURL(url).catch(toastError),
       }}
     />
@@ -44,7 +44,7 @@ function Counts({ ideas, media, comments, ratings, friends }: DeletionPreview): 
       <Row
         icon="bulb-outline"
         title={counted(ideas, 'idea')}
-        subtitle={ideas > 0 ? 'With the ratings and comments on them' : undefined}
+        subtitle={ideas > 0 ? 'With their ratings and comments' : undefined}
       />
       <Row
         icon="images-outline"
