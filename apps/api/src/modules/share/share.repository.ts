@@ -70,17 +70,17 @@ export async function rememberRecipients(
     INSERT INTO last_recipient SELECT ${ownerId}, unnest(${recipientIds}::uuid[]) ON CONFLICT DO NOTHING`);
 }
 
-/** A condition on `share s` and its `idea i`: the shares of two people, in both directions. */
+/** A condition on `share s`: the shares of two people, in both directions. */
 export function sharesBetween(a: string, b: string): Sql {
-  return sql`(s.recipient_id = ${a} AND i.owner_id = ${b} OR s.recipient_id = ${b} AND i.owner_id = ${a})`;
+  return sql`s.recipient_id IN (${a}, ${b}) AND (SELECT owner_id FROM idea WHERE id = s.idea_id) IN (${a}, ${b})`;
 }
 
 /** Ends access, with the recipient's placement and notifications. Ratings and comments stay. */
 export async function endShares(tx: Transaction, which: Sql): Promise<void> {
   const ended = await tx.rows<{ idea_id: string }>(sql`
     WITH ended AS (
-      UPDATE share s SET removed = true FROM idea i
-      WHERE i.id = s.idea_id AND NOT s.removed AND ${which} RETURNING s.idea_id, s.recipient_id),
+      UPDATE share s SET removed = true
+      WHERE NOT s.removed AND ${which} RETURNING s.idea_id, s.recipient_id),
     unfiled AS (DELETE FROM recipient_placement WHERE (idea_id, user_id) IN (TABLE ended)),
     forgotten AS (DELETE FROM notification WHERE (idea_id, user_id) IN (TABLE ended))
     SELECT idea_id FROM ended`);
