@@ -33,8 +33,8 @@ export class Notifier {
       SELECT id FROM unnest(${[...idea.recipient_ids, ...this.ownerOnPro(idea)]}::uuid[]) listener (id)
       WHERE id <> ${actorId} AND NOT ${isBlockedWith(actorId, sql`listener.id`)}
         AND (id = ${idea.owner_id}
-          OR EXISTS (SELECT FROM rating WHERE idea_id = ${idea.id} AND rater_id = listener.id)
-          OR EXISTS (SELECT FROM comment WHERE idea_id = ${idea.id} AND author_id = listener.id))`;
+          OR id IN (SELECT rater_id FROM rating WHERE idea_id = ${idea.id})
+          OR id IN (SELECT author_id FROM comment WHERE idea_id = ${idea.id}))`;
     return this.notify(tx, idea, listeners, { kind: 'comment', actorId, commentId });
   }
 
