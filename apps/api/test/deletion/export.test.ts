@@ -63,8 +63,9 @@ onDatabases((api) => {
     ];
     expect(forbidden.filter((text) => allText.includes(text))).toEqual([]);
 
-    await ada.delete(`/shares/${(await ada.get(`/ideas/${bens.id}`)).share.id}`);
-    expect((await exportOf(ada)).allText).not.toContain('Idea of Ben');
+    await ben.post('/blocks', { userId: ada.id });
+    await ben.put('/me/profile', { displayName: 'Elsewhere', handle: 'elsewhere' });
+    expect((await exportOf(ada)).allText).not.toMatch(/Idea of Ben|elsewhere/i);
   });
 
   test('text stays text, over many batches, on the free plan and while deletion is pending', async () => {

@@ -52,6 +52,9 @@ export function ideasOf(id: string): Section {
 export function recordsOf(id: string): Section[] {
   const idea = sql`t.idea_id AS "ideaId", (SELECT title FROM ${visibleIdeas(id)} v WHERE v.id = t.idea_id) AS idea`;
   const person = sql`p.display_name AS name, p.handle`;
+  // Someone who ended a share may have changed their name since, so as not to be found.
+  const otherSide = sql`CASE WHEN NOT t.removed THEN p.display_name END AS name,
+    CASE WHEN NOT t.removed THEN p.handle END AS handle`;
   const created = sql`t.created_at AS "createdAt"`;
   const section = (name: string, title: string, rows: Sql, order = NEWEST): Section => ({
     name,
@@ -91,14 +94,14 @@ export function recordsOf(id: string): Section[] {
     section(
       'shares-sent',
       'Ideas you shared',
-      sql`SELECT t.id AS key, i.id AS "ideaId", i.title AS idea, ${person}, removed, ${created}
+      sql`SELECT t.id AS key, i.id AS "ideaId", i.title AS idea, ${otherSide}, removed, ${created}
         FROM share t JOIN idea i ON i.id = t.idea_id JOIN ${people} p ON p.id = t.recipient_id
         WHERE i.owner_id = ${id}`,
     ),
     section(
       'shares-received',
       'Ideas shared with you',
-      sql`SELECT t.id AS key, ${idea}, ${person}, removed, opened, g.name AS "group", ${created}
+      sql`SELECT t.id AS key, ${idea}, ${otherSide}, removed, opened, g.name AS "group", ${created}
         FROM share t JOIN idea i ON i.id = t.idea_id JOIN ${people} p ON p.id = i.owner_id
         LEFT JOIN recipient_placement placed ON placed.idea_id = i.id AND placed.user_id = ${id}
         LEFT JOIN idea_group g ON g.id = placed.group_id WHERE t.recipient_id = ${id}`,
@@ -106,8 +109,8 @@ export function recordsOf(id: string): Section[] {
     section(
       'last-recipients',
       'Whom you last shared with',
-      sql`SELECT p.id AS key, ${person}
-        FROM last_recipient JOIN ${people} p ON p.id = recipient_id WHERE owner_id = ${id}`,
+      sql`SELECT recipient_id AS key, ${person} FROM last_recipient
+        JOIN ${friendshipsOf(id, 'accepted')} p ON p.other_id = recipient_id WHERE owner_id = ${id}`,
       sql`handle`,
     ),
     section(
