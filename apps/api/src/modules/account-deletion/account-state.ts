@@ -6,7 +6,7 @@ import { first, one, type Sql, sql, type Transaction } from '../../database/sql'
 import { dropCodes } from '../auth/one-time-codes';
 import { SESSION_IDLE_MS } from '../auth/session.service';
 import { friendshipsOf } from '../friend/friend.repository';
-import { recountComments, recountRatings, recountShares } from '../idea/totals.repository';
+import { recountAll } from '../idea/totals.repository';
 
 export interface LockedAccount {
   id: string;
@@ -18,11 +18,10 @@ export interface LockedAccount {
 }
 
 /** The ideas in whose totals an account counts. */
-function countedIn(id: string): Record<'rated' | 'received' | 'discussed' | 'all', Sql> {
-  const rated = sql`SELECT idea_id FROM rating WHERE rater_id = ${id}`;
-  const received = sql`SELECT idea_id FROM share WHERE recipient_id = ${id} AND NOT removed`;
-  const discussed = sql`SELECT DISTINCT idea_id FROM comment WHERE author_id = ${id}`;
-  return { rated, received, discussed, all: sql`${rated} UNION ${received} UNION ${discussed}` };
+function countedIn(id: string): Sql {
+  return sql`SELECT idea_id FROM rating WHERE rater_id = ${id}
+    UNION SELECT idea_id FROM share WHERE recipient_id = ${id} AND NOT removed
+    UNION SELECT idea_id FROM comment WHERE author_id = ${id}`;
 }
 
 export async function forgetAttempts(
@@ -49,7 +48,7 @@ export class AccountState {
   async lock(tx: Transaction, id: string): Promise<LockedAccount | undefined> {
     const lockAll = sql`
       SELECT FROM profile WHERE id = ANY(${id}::uuid || ARRAY(
-        SELECT owner_id FROM idea WHERE id IN (${countedIn(id).all})
+        SELECT owner_id FROM idea WHERE id IN (${countedIn(id)})
         UNION SELECT other_id FROM ${friendshipsOf(id, 'accepted')} f))
       ORDER BY id FOR NO KEY UPDATE`;
     await tx.rows(lockAll);
@@ -75,17 +74,11 @@ export class AccountState {
       UPDATE profile SET deletion_requested_at = ${decision === 'requested' ? at : null},
         deletion_decided_at = ${at}, ledger_behind = true
       WHERE id = ${id}`);
-    const { rated, received, discussed, all } = countedIn(id);
-    const ideas = await one<Record<'rated' | 'received' | 'discussed', string[]>>(
-      tx,
-      sql`SELECT ARRAY(${rated}) AS rated, ARRAY(${received}) AS received, ARRAY(${discussed}) AS discussed`,
-    );
-    await recountRatings(tx, ideas.rated);
-    await recountShares(tx, ideas.received);
-    await recountComments(tx, ideas.discussed);
+    const { ids } = await one<{ ids: string[] }>(tx, sql`SELECT ARRAY(${countedIn(id)}) AS ids`);
+    await recountAll(tx, ids);
 
     const witnesses = await tx.rows<{ id: string }>(sql`
-      WITH counted AS (${all})
+      WITH counted AS (${countedIn(id)})
       SELECT owner_id AS id FROM idea WHERE id IN (TABLE counted)
       UNION SELECT recipient_id FROM share WHERE idea_id IN (TABLE counted) AND NOT removed
       UNION SELECT unnest(ARRAY[requester_id, addressee_id]) FROM friendship

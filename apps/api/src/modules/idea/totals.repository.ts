@@ -1,5 +1,5 @@
 import { averageOf } from '@ideas/rules';
-import { sql, type Transaction } from '../../database/sql';
+import { empty, type Sql, sql, type Transaction } from '../../database/sql';
 import { people } from '../profile/people';
 import { recipientsOf } from './visibility';
 
@@ -11,7 +11,16 @@ export interface RatingTotal {
   ratingCount: number;
 }
 
-export async function recountRatings(tx: Transaction, ideaIds: string[]): Promise<RatingTotal[]> {
+const SHARE_COUNT = sql`share_count = cardinality(${recipientsOf(sql`idea.id`)})`;
+const COMMENT_COUNT = sql`comment_count = (
+  SELECT count(*) FROM comment JOIN ${people} p ON p.id = author_id
+  WHERE idea_id = idea.id AND text IS NOT NULL)`;
+
+export async function recountRatings(
+  tx: Transaction,
+  ideaIds: string[],
+  alsoSet: Sql = empty,
+): Promise<RatingTotal[]> {
   const rows = await tx.rows<{ sum: number; count: number }>(sql`
     SELECT total.* FROM unnest(${ideaIds}::uuid[]) WITH ORDINALITY given (id, n), LATERAL (
       SELECT coalesce(sum(stars), 0) AS sum, count(*) FROM rating
@@ -22,7 +31,7 @@ export async function recountRatings(tx: Transaction, ideaIds: string[]): Promis
     ratingCount: count,
   }));
   await tx.rows(sql`
-    UPDATE idea SET rating_avg = total.avg, rating_count = total.count
+    UPDATE idea SET rating_avg = total.avg, rating_count = total.count ${alsoSet}
     FROM unnest(${ideaIds}::uuid[], ${totals.map((total) => total.ratingAvg)}::numeric[],
       ${totals.map((total) => total.ratingCount)}::int[]) total (id, avg, count)
     WHERE idea.id = total.id`);
@@ -30,16 +39,16 @@ export async function recountRatings(tx: Transaction, ideaIds: string[]): Promis
 }
 
 export async function recountShares(tx: Transaction, ideaIds: string[]): Promise<void> {
-  await tx.rows(sql`
-    UPDATE idea SET share_count = cardinality(${recipientsOf(sql`idea.id`)}) WHERE id = ANY(${ideaIds})`);
+  await tx.rows(sql`UPDATE idea SET ${SHARE_COUNT} WHERE id = ANY(${ideaIds})`);
 }
 
 export async function recountComments(tx: Transaction, ideaIds: string[]): Promise<void> {
-  await tx.rows(sql`
-    UPDATE idea SET comment_count = (
-      SELECT count(*) FROM comment JOIN ${people} p ON p.id = author_id
-      WHERE idea_id = idea.id AND text IS NOT NULL)
-    WHERE id = ANY(${ideaIds})`);
+  await tx.rows(sql`UPDATE idea SET ${COMMENT_COUNT} WHERE id = ANY(${ideaIds})`);
+}
+
+/** Writes each idea once, since writing the row is most of the cost. */
+export async function recountAll(tx: Transaction, ideaIds: string[]): Promise<void> {
+  await recountRatings(tx, ideaIds, sql`, ${SHARE_COUNT}, ${COMMENT_COUNT}`);
 }
 
 /** Posting does not count the thread again, since a thread has no limit. */
