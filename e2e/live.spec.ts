@@ -174,6 +174,9 @@ test('an alert opens its idea and obeys the settings, while the list keeps every
   await expect(shown(page, '3 unread')).toBeVisible();
   await expectAccessible(page);
   await photograph(page, 'notifications');
+  await button(page, /^Unread.*commented: Solar kettle/).click();
+  await button(page, 'Back').click();
+  await expect(shown(page, '1 unread')).toBeVisible();
   await button(page, 'Mark all as read').click();
   await expect(button(page, /^Unread/)).toHaveCount(0);
   await button(page, 'Back').click();

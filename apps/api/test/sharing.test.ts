@@ -215,6 +215,8 @@ onDatabases((api) => {
       expect(await news(ada)).toEqual(['comment Ben', 'rating Cleo', 'comment Ben']);
       expect(await news(ben)).toEqual(['shared Ada', 'comment Ada']);
       expect(await news(cleo)).toEqual(['shared Ada', 'comment Ben']);
+      await cleo.share(await cleo.note(), ada);
+      await ada.post(`/notifications/read?ideaId=${(await ada.all('/ideas?view=shared'))[0].id}`);
       await ben.post('/notifications/read');
       expect([
         (await ben.get('/notifications')).unreadCount,

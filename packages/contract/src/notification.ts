@@ -22,6 +22,9 @@ export type Notification = z.infer<typeof notification>;
 export const notificationPage = pageOf(notification).extend({ unreadCount: z.int() });
 export type NotificationPage = z.infer<typeof notificationPage>;
 
+/** Without `ideaId`, all notifications are marked as read. */
+export const readQuery = z.object({ ideaId: id.optional() });
+
 /** One `data:` line of `GET /events`. It says what to fetch again, by id only. */
 export const liveEvent = z.discriminatedUnion('type', [
   /** The idea, its ratings, its comments or the access to it changed. */

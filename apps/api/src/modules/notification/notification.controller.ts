@@ -1,11 +1,13 @@
-import { type NotificationPage, notificationPage } from '@ideas/contract';
+import { type NotificationPage, notificationPage, readQuery } from '@ideas/contract';
 import { Controller, Get, Post, Query, Res } from '@nestjs/common';
 import type { FastifyReply } from 'fastify';
-import { Describe, PageQuery, PerMinute } from '../../common/http/route';
+import { Describe, dto, PageQuery, PerMinute } from '../../common/http/route';
 import { Me, type Viewer } from '../../common/http/viewer';
 import { Database } from '../../database/database';
 import { EventStreams } from './event-streams';
-import { markAllRead, pageOfNotifications } from './notification.repository';
+import { markRead, pageOfNotifications } from './notification.repository';
+
+class ReadQuery extends dto(readQuery) {}
 
 @Controller()
 export class NotificationController {
@@ -21,9 +23,9 @@ export class NotificationController {
   }
 
   @Post('notifications/read')
-  @Describe('Mark all as read')
-  markAllRead(@Me() viewer: Viewer): Promise<void> {
-    return markAllRead(this.db, viewer.id);
+  @Describe('Mark all, or those about one idea, as read')
+  markRead(@Me() viewer: Viewer, @Query() { ideaId }: ReadQuery): Promise<void> {
+    return markRead(this.db, viewer.id, ideaId);
   }
 
   @Get('events')

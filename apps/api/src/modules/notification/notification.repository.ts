@@ -67,8 +67,9 @@ export async function pageOfNotifications(
 }
 
 /** Those that are hidden for now stay unread, in case their actor keeps the account. */
-export async function markAllRead(db: Queryable, viewerId: string): Promise<void> {
+export async function markRead(db: Queryable, viewerId: string, ideaId?: string): Promise<void> {
+  const unread = allOf(sql`NOT n.read`, ideaId !== undefined && sql`n.idea_id = ${ideaId}`);
   await db.rows(sql`
     UPDATE notification SET read = true
-    WHERE id IN (SELECT n.id FROM ${notificationsOf(viewerId)} AND NOT n.read)`);
+    WHERE id IN (SELECT n.id FROM ${notificationsOf(viewerId)} AND ${unread})`);
 }

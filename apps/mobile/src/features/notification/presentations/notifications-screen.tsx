@@ -1,9 +1,8 @@
 import type { Notification, NotificationKind } from '@ideas/contract';
-import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { summaryQuery } from '@/features/auth';
 import { ago } from '@/shared/lib/wording';
 import {
   Button,
@@ -16,7 +15,8 @@ import {
   Text,
 } from '@/shared/ui';
 import { newsOf } from '../models/news';
-import { markAllRead, notificationsQuery } from '../repositories/notification-queries';
+import { notificationsQuery } from '../repositories/notification-queries';
+import { useMarkRead } from './use-mark-read';
 
 const ICONS: Record<NotificationKind, IconName> = {
   shared: 'paper-plane-outline',
@@ -27,11 +27,16 @@ const ICONS: Record<NotificationKind, IconName> = {
 function NotificationCard({ notification }: { notification: Notification }): ReactElement {
   const { kind, ideaId, ideaTitle, createdAt, read } = notification;
   const news = newsOf(notification);
+  const reading = useMarkRead({ quiet: true });
+  const open = (): void => {
+    if (!read) reading.mutate(ideaId);
+    router.push(`/idea/${ideaId}`);
+  };
   return (
     <Pressable
       role="button"
       aria-label={`${read ? '' : 'Unread. '}${news}: ${ideaTitle}, ${ago(createdAt)}`}
-      onPress={() => router.push(`/idea/${ideaId}`)}
+      onPress={open}
       className="flex-row items-center gap-3 rounded-[20px] bg-card p-4 active:opacity-60"
     >
       <IconTile icon={ICONS[kind]} size={44} />
@@ -52,18 +57,9 @@ function NotificationCard({ notification }: { notification: Notification }): Rea
 }
 
 export function NotificationsScreen(): ReactElement {
-  const client = useQueryClient();
   const notifications = useInfiniteQuery(notificationsQuery);
   const unread = notifications.data?.pages[0]?.unreadCount ?? 0;
-  const reading = useMutation({
-    mutationFn: markAllRead,
-    onSuccess: () =>
-      Promise.all(
-        [notificationsQuery, summaryQuery].map(({ queryKey }) =>
-          client.invalidateQueries({ queryKey }),
-        ),
-      ),
-  });
+  const reading = useMarkRead();
   const unreadBar = (
     <View className="-mt-2 flex-row flex-wrap items-center justify-between pb-1">
       <Text variant="label" color="soft">
@@ -75,7 +71,7 @@ export function NotificationsScreen(): ReactElement {
         label="Mark all as read"
         className="-me-2"
         busy={reading.isPending}
-        onPress={reading.mutate}
+        onPress={() => reading.mutate(null)}
       />
     </View>
   );

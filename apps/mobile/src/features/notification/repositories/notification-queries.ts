@@ -8,8 +8,9 @@ export const notificationsQuery = infiniteQueryOptions({
   ...paged<NotificationPage>('/notifications'),
 });
 
-export function markAllRead(): Promise<void> {
-  return api.post('/notifications/read');
+/** Those about one idea, or all. */
+export function markRead(ideaId: string | null): Promise<void> {
+  return api.post('/notifications/read', undefined, { query: { ideaId } });
 }
 
 export function saveAlerts(alerts: Alerts): Promise<Profile> {
