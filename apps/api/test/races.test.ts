@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { crowdAround } from './crowd';
-import { onPostgres, outcome, signUpAll } from './suite';
+import { race } from './race';
+import { onPostgres, signUpAll } from './suite';
 import { befriend, fileForm, fixture } from './support';
 
 const ROUNDS = 25;
-
-/** Starts both at once, each first in turn. */
-async function race(round, first, second) {
-  const replies =
-    round % 2
-      ? (await Promise.all([second(), first()])).reverse()
-      : await Promise.all([first(), second()]);
-  return replies.map(outcome);
-}
 
 onPostgres((api) => {
   async function rounds(play) {

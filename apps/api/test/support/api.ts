@@ -45,7 +45,10 @@ export async function startApi({ database = 'embedded', env = {}, files }: ApiOp
   };
   const start = () =>
     built('server').startServer(settings, { clock, files, logTo, inMemory: true });
-  let server = await start();
+  let server = await start().catch(async (error: unknown) => {
+    await postgres?.remove();
+    throw error;
+  });
   const url = `http://127.0.0.1:${settings.PORT}`;
   const service = (path: string, name: string) => server.app.get(built(path)[name]);
   const jobs = () => service('common/jobs/jobs', 'Jobs');

@@ -19,7 +19,10 @@ export async function spawnApi(given: Env, nodeArguments: string[] = []) {
       output = (output + chunk).slice(-1_000_000);
     });
   }
-  await until(() => output.includes('is running at') || child.exitCode !== null);
+  await until(() => output.includes('is running at') || child.exitCode !== null).catch((error) => {
+    child.kill('SIGKILL');
+    throw error;
+  });
   if (child.exitCode !== null)
     throw new Error(`The server stopped with ${await exited}: ${output}`);
   return {
