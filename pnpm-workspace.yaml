@@ -13,3 +13,12 @@ catalog:
   zod: 4.7.3
 
 onlyBuiltDependencies: []
+
+ignoredBuiltDependencies:
+  - "@firebase/util"
+  - "@prisma/engines"
+  - "@scarf/scarf"
+  - argon2
+  - esbuild
+  - prisma
+  - protobufjs
