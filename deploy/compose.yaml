@@ -9,10 +9,10 @@ services:
   proxy:
     <<: *service
     image: caddy:2
-    ports: ['80:80', '443:443']
+    ports: ["80:80", "443:443"]
     environment:
       DOMAIN: ${DOMAIN:?Set DOMAIN in deploy/.env}
-    volumes: ['./Caddyfile:/etc/caddy/Caddyfile:ro', 'certificates:/data']
+    volumes: ["./Caddyfile:/etc/caddy/Caddyfile:ro", "certificates:/data"]
     networks:
       default: { ipv4_address: 172.28.0.2 }
 
@@ -24,7 +24,7 @@ services:
       PUBLIC_URL: https://${DOMAIN}
       DATABASE_URL: postgres://ideas:${POSTGRES_PASSWORD}@database/ideas
       TRUSTED_PROXIES: 172.28.0.2
-    volumes: ['media:/data']
+    volumes: ["media:/data"]
     stop_grace_period: 30s
     depends_on:
       database: { condition: service_healthy }
@@ -37,7 +37,7 @@ services:
     environment:
       POSTGRES_USER: ideas
       POSTGRES_PASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in deploy/.env}
-    volumes: ['database:/var/lib/postgresql/data']
+    volumes: ["database:/var/lib/postgresql/data"]
     healthcheck:
       test: pg_isready -h 127.0.0.1 -U ideas
       interval: 5s
