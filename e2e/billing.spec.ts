@@ -16,10 +16,6 @@ test('Profile counts the trial down to the free plan', async ({ api, person }) =
   await expect(planOn(page)).toContainText(/Trial.*14 days left/);
   await expectAccessible(page);
   await photograph(page, 'profile');
-  await button(page, 'Delete my account and data').scrollIntoViewIfNeeded();
-  await page.mouse.move(100, 300);
-  await page.mouse.wheel(0, 2000);
-  await photograph(page, 'profile-end');
 
   api.advanceDays(13.5);
   await page.reload();
@@ -141,9 +137,5 @@ test('a screen that cannot be drawn offers to try again', async ({ person }) => 
   await photograph(page, 'crashed');
   await page.unroute('**/info');
   await button(page, 'Try again').click();
-  await expect(
-    planOn(page)
-      .or(page.getByRole('tab', { name: 'Profile' }))
-      .first(),
-  ).toBeVisible();
+  await expect(shown(page, 'Capture your first idea')).toBeVisible();
 });

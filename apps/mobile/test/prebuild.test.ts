@@ -33,7 +33,7 @@ function usePrebuild(files = {}) {
   const run = (program, ...args) =>
     promisify(execFile)(process.execPath, [join(APP, 'node_modules/expo/bin', program), ...args], {
       cwd: folder,
-      env: { ...env, BUILD_NUMBER: '7' },
+      env,
       maxBuffer: 2 ** 24,
     });
   const json = async (...command) => JSON.parse((await run(...command, '--json')).stdout);
@@ -74,7 +74,7 @@ function libraryManifests() {
 }
 
 describe('the native projects', () => {
-  const project = usePrebuild();
+  const project = usePrebuild({ '.env': 'BUILD_NUMBER=7' });
 
   test('Android asks for the permissions that the app uses, and no others', () => {
     const all = [project.read(MANIFEST), ...libraryManifests()].flatMap(permissionsIn);
@@ -129,7 +129,7 @@ describe('the native projects', () => {
     expect(project.read(MANIFEST)).toContain('android:allowBackup="false"');
   });
 
-  test('BUILD_NUMBER reaches both', () => {
+  test('BUILD_NUMBER in .env reaches both', () => {
     expect(project.read('android/app/build.gradle')).toContain('versionCode 7');
     expect(project.read(PLIST)).toMatch(/CFBundleVersion<\/key>\s*<string>7</);
   });

@@ -12,7 +12,7 @@ const BENEFITS: { icon: IconName; title: string; subtitle: string }[] = [
   {
     icon: 'chatbubbles-outline',
     title: 'Talk them through',
-    subtitle: 'Read and answer comments, and hear when they arrive',
+    subtitle: 'Read and answer comments',
   },
   {
     icon: 'albums-outline',

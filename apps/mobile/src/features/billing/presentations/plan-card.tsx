@@ -1,4 +1,3 @@
-import { TRIAL_DAYS } from '@ideas/rules';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -26,14 +25,6 @@ export function PlanCard(): ReactElement {
           <Text color="soft">{detail}</Text>
         </View>
       </View>
-      {plan === 'trial' && (
-        <View aria-hidden className="h-1.5 overflow-hidden rounded-full bg-well">
-          <View
-            className="h-full rounded-full bg-star"
-            style={{ width: `${(trialDaysLeft / TRIAL_DAYS) * 100}%` }}
-          />
-        </View>
-      )}
       {plan !== 'pro' && <Button label="Upgrade" onPress={() => router.push('/upgrade')} />}
     </Card>
   );

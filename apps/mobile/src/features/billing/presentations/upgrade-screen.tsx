@@ -15,11 +15,11 @@ function Pitch(): ReactElement {
   const shared = useSummary()?.sharedByMe ?? 0;
   const situation = {
     pro: 'You have Pro. Thank you.',
-    trial: `Your trial has ${counted(trialDaysLeft, 'day')} left. Pro keeps all of this.`,
+    trial: `Your trial has ${counted(trialDaysLeft, 'day')} left.`,
     free:
       shared > 0
         ? `Pro resumes ${counted(shared, 'paused idea')} at once.`
-        : 'Capturing ideas stays free. Pro adds your friends.',
+        : 'Capturing ideas stays free. Pro lets you share them.',
   }[plan];
   return (
     <View className="items-center gap-2">

@@ -36,7 +36,7 @@ export function ProfileScreen(): ReactElement {
           <Row
             icon="mail-outline"
             title="Email"
-            subtitle={emailConfirmed ? email : `${email} · not confirmed`}
+            subtitle={emailConfirmed ? email : `${email}\nNot confirmed yet`}
             onPress={to('/settings/email')}
           />
           <Row
