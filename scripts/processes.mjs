@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
-/** @typedef {{ cwd?: string, env?: Record<string, string> }} Options */
+/** @typedef {{ cwd?: string, env?: Record<string, string | undefined> }} Options */
 
 /** @type {Set<import('node:child_process').ChildProcess>} */
 const running = new Set();

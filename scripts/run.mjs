@@ -10,11 +10,10 @@ Object.assign(process.env, { TURBO_TELEMETRY_DISABLED: '1', DO_NOT_TRACK: '1' })
 /**
  * Production settings are for the server: under them pnpm would leave out the build tools.
  * @param {string[]} args
- * @param {Record<string, string>} [env]
  */
-function pnpm(args, env = {}) {
+function pnpm(args) {
   const command = ['--yes', '--prefer-offline', packageManager, ...args];
-  return run('npx', command, { env: { NODE_ENV: '', ...env } });
+  return run('npx', command, { env: { NODE_ENV: undefined } });
 }
 
 /** @param {string[]} args */
