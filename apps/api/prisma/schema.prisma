@@ -22,6 +22,8 @@ model Profile {
   trialEndsAt         DateTime    @map("trial_ends_at") @db.Timestamptz(3)
   proExpiresAt        DateTime?   @map("pro_expires_at") @db.Timestamptz(3)
   deletionRequestedAt DateTime?   @map("deletion_requested_at") @db.Timestamptz(3)
+  deletionDecidedAt   DateTime?   @map("deletion_decided_at") @db.Timestamptz(3)
+  ledgerBehind        Boolean     @map("ledger_behind")
   alertShared         Boolean     @map("alert_shared")
   alertComment        Boolean     @map("alert_comment")
   alertRating         Boolean     @map("alert_rating")
