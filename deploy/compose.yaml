@@ -24,7 +24,7 @@ services:
       PUBLIC_URL: https://${DOMAIN}
       DATABASE_URL: postgres://ideas:${POSTGRES_PASSWORD}@database/ideas
       TRUSTED_PROXIES: 172.28.0.2
-    volumes: ["media:/data"]
+    volumes: ["media:/data", "./keys:/keys:ro"]
     stop_grace_period: 30s
     depends_on:
       database: { condition: service_healthy }
