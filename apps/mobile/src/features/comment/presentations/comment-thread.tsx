@@ -1,18 +1,21 @@
 import type { Comment, Idea } from '@ideas/contract';
-import { isShared } from '@ideas/rules';
+import { isShared, refusalOf } from '@ideas/rules';
 import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { View } from 'react-native';
+import { useMe } from '@/features/auth';
 import { isOnServer } from '@/features/idea/models/shown-idea';
+import { useStanding } from '@/features/idea/presentations/use-standing';
 import { useOnline } from '@/shared/infra/connectivity';
 import { messageOf } from '@/shared/infra/errors';
 import { counted, isolated } from '@/shared/lib/wording';
 import { Banner, Button, Card, IconButton, Section, Skeleton, Text, useSheet } from '@/shared/ui';
 import type { Conversation } from '../models/thread';
+import { draftKeyOf, editDraft, useDraftTarget } from '../repositories/draft-store';
 import { CommentField } from './comment-field';
 import { CommentMenu } from './comment-menu';
 import { CommentRow } from './comment-row';
-import { type Composer, useComposer } from './use-composer';
+import { useComposer } from './use-composer';
 import { type Thread, useThread } from './use-thread';
 
 /** Loading, failure and the way to the next page. */
@@ -67,13 +70,9 @@ function Refusal({ idea }: { idea: Idea }): ReactElement {
   );
 }
 
-function ThreadField({
-  composer,
-  autoFocus,
-}: {
-  composer: Composer;
-  autoFocus?: boolean;
-}): ReactElement {
+/** It alone follows the draft's text, so typing does not redraw a long thread. */
+function ThreadField({ idea, autoFocus }: { idea: Idea; autoFocus?: boolean }): ReactElement {
+  const composer = useComposer(idea, 'thread');
   const { replyTo } = composer.draft;
   if (!replyTo) return <CommentField composer={composer} label="Add a comment" />;
   return (
@@ -102,13 +101,14 @@ function ThreadField({
 /** Give it a `key` of the idea's id. */
 export function CommentThread({ idea }: { idea: Idea }): ReactElement {
   const { loaded, added, query } = useThread(idea);
-  const composer = useComposer(idea, 'thread');
+  const draftKey = draftKeyOf(useMe().id, idea.id, 'thread');
+  const replyTo = useDraftTarget(draftKey);
+  const refusal = refusalOf('comment', useStanding(idea));
   const menu = useSheet();
   const [chosen, setChosen] = useState<Comment>();
   const [hasTappedReply, setTappedReply] = useState(false);
-  const { refusal, draft } = composer;
   const isAnswered = ({ first }: Conversation): boolean =>
-    !refusal && first.id === draft.replyTo?.parentId;
+    !refusal && first.id === replyTo?.parentId;
 
   const row = ({ first }: Conversation, comment: Comment): ReactElement => (
     <CommentRow
@@ -126,7 +126,7 @@ export function CommentThread({ idea }: { idea: Idea }): ReactElement {
           : () => {
               setTappedReply(true);
               const name = comment.author?.displayName ?? '';
-              composer.edit({ replyTo: { parentId: first.id, name } });
+              editDraft(draftKey, { replyTo: { parentId: first.id, name } });
             }
       }
     />
@@ -141,7 +141,7 @@ export function CommentThread({ idea }: { idea: Idea }): ReactElement {
       )}
       {isAnswered(conversation) && (
         <View className="pb-3">
-          <ThreadField composer={composer} autoFocus={hasTappedReply} />
+          <ThreadField idea={idea} autoFocus={hasTappedReply} />
         </View>
       )}
     </Card>
@@ -165,9 +165,7 @@ export function CommentThread({ idea }: { idea: Idea }): ReactElement {
         (idea.commentCount > 0 || query.hasNextPage) && <MorePages key="more" query={query} />,
         ...added.map(card),
       ]}
-      {!isLockedOut && ![...loaded, ...added].some(isAnswered) && (
-        <ThreadField composer={composer} />
-      )}
+      {!isLockedOut && ![...loaded, ...added].some(isAnswered) && <ThreadField idea={idea} />}
       {chosen && <CommentMenu {...menu.control} comment={chosen} />}
     </Section>
   );

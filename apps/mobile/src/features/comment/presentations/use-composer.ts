@@ -15,6 +15,7 @@ import {
   type DraftSlot,
   draftKeyOf,
   draftState,
+  editDraft,
   loadDraft,
   rollBack,
   useDraftState,
@@ -35,7 +36,7 @@ export interface Composer {
 
 /** When only the reply was lost, the comment turns up in the thread and its draft has done its job. */
 function useClearOnArrival(idea: Idea, key: string, draft: Draft): void {
-  const pages = useThreadQuery(idea).data?.pages;
+  const pages = useThreadQuery(idea, { fetches: false }).data?.pages;
   const hasArrived =
     isRepeat(draft, draft.text.trim()) &&
     pages?.some((page) => page.items.some(({ id }) => id === draft.attempt?.id));
@@ -84,7 +85,7 @@ export function useComposer(idea: Idea, slot: DraftSlot): Composer {
     refusal,
     isSending: sending !== null,
     canSend: online && !refusal && !sending && draft.text.trim() !== '',
-    edit: (change) => changeDraft(key, { draft: { ...draftState(key).draft, ...change } }),
+    edit: (change) => editDraft(key, change),
     send,
   };
 }

@@ -18,9 +18,12 @@ import { useRemovedIds } from './use-remove-comment';
 
 type ThreadQuery = UseInfiniteQueryResult<InfiniteData<Page<Comment>>>;
 
-export function useThreadQuery(idea: Idea): ThreadQuery {
+export function useThreadQuery(idea: Idea, { fetches = true } = {}): ThreadQuery {
   const withOthers = may('seeOthersComments', useStanding(idea));
-  return useInfiniteQuery({ ...threadQuery(idea, withOthers), enabled: isOnServer(idea) });
+  return useInfiniteQuery({
+    ...threadQuery(idea, withOthers),
+    enabled: fetches && isOnServer(idea),
+  });
 }
 
 /** Comments sent from this device, which may lie beyond the pages that are loaded. */

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { accountKey } from '@/core/ports/key-value-store';
 import { parseVersioned } from '@/features/sync/models/versioned';
 import { device } from '@/shared/infra/storage/device';
-import { type Draft, EMPTY_DRAFT, putBack } from '../models/draft';
+import { type Draft, EMPTY_DRAFT, putBack, type ReplyTarget } from '../models/draft';
 
 /** An idea has one field under its thread, and one under its stars. */
 export type DraftSlot = 'thread' | 'suggestion';
@@ -25,6 +25,11 @@ export function draftKeyOf(accountId: string, ideaId: string, slot: DraftSlot): 
 
 export function useDraftState(key: string): DraftState {
   return useDrafts((states) => states[key] ?? UNTOUCHED);
+}
+
+/** The same object while only the text changes. */
+export function useDraftTarget(key: string): ReplyTarget | null {
+  return useDrafts((states) => states[key]?.draft.replyTo ?? null);
 }
 
 export function draftState(key: string): DraftState {
@@ -53,6 +58,10 @@ export function changeDraft(key: string, change: Partial<DraftState>): void {
     ? device.values.set(key, JSON.stringify({ version: 1, draft }))
     : device.values.remove([key]);
   written.catch(noop);
+}
+
+export function editDraft(key: string, change: Partial<Draft>): void {
+  changeDraft(key, { draft: { ...draftState(key).draft, ...change } });
 }
 
 /** Writes nothing: the device has this text already, or has just been wiped on purpose. */
