@@ -7,7 +7,7 @@ import { Field, IconButton } from '@/shared/ui';
 import type { Composer } from './use-composer';
 
 const input = tv({
-  base: 'min-h-[52px]',
+  base: 'min-h-[52px] resize-none',
   variants: { roomy: { true: 'max-h-48 min-h-24' }, off: { true: 'border-hairline bg-well' } },
 });
 

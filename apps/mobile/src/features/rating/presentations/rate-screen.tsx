@@ -73,10 +73,18 @@ function End({ queue: { skipped, restart } }: { queue: RatingQueue }): ReactElem
 
 export function RateScreen(): ReactElement {
   const queue = useRatingQueue();
-  const { current, isAtEnd, query } = queue;
+  const { current, isAtEnd, skipped, query } = queue;
   if (current) return <Step key={current.id} listed={current} queue={queue} />;
   return (
-    <Screen kind="modal" title={TITLE} footer={isAtEnd && <Button label="Done" onPress={goBack} />}>
+    <Screen
+      kind="modal"
+      title={TITLE}
+      footer={
+        isAtEnd && (
+          <Button kind={skipped > 0 ? 'secondary' : 'primary'} label="Done" onPress={goBack} />
+        )
+      }
+    >
       {isAtEnd ? (
         <End queue={queue} />
       ) : query.error ? (

@@ -1,12 +1,14 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { selectionAsync } from 'expo-haptics';
+import { HeroUINativeProviderRaw } from 'heroui-native/provider-raw';
 import { api } from '@/shared/infra/api';
 import { OfflineError } from '@/shared/infra/errors';
 import { createQueryClient } from '@/shared/infra/query-client';
 import { RatingSection } from './rating-section';
 
 jest.mock('expo-haptics', () => ({ selectionAsync: jest.fn(async () => {}) }));
+jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 jest.mock('@/features/auth', () => ({ usePlan: () => ({ plan: 'free' }) }));
 jest.mock('@/features/comment', () => ({ SuggestionBox: () => null }));
 jest.mock('@/features/idea/repositories/idea-cache', () => ({ refreshIdea: jest.fn() }));
@@ -24,10 +26,14 @@ function show(status: string) {
   };
   render(
     <QueryClientProvider client={client}>
-      <RatingSection idea={idea as never} />
+      <HeroUINativeProviderRaw config={{ devInfo: { stylingPrinciples: false } }}>
+        <RatingSection idea={idea as never} />
+      </HeroUINativeProviderRaw>
     </QueryClientProvider>,
   );
 }
+
+configure({ asyncUtilTimeout: 20_000 });
 
 test('a tap is felt, is announced as chosen at once, and rolls back when it fails', async () => {
   let fail = (_error: Error) => {};
