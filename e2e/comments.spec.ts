@@ -91,35 +91,36 @@ test('a comment shows at once; when it fails, its text returns to the field and 
 test('the server stores a comment and the reply is lost: one comment', async ({ api, device }) => {
   const { ada, friends, idea, path } = await sharedIdea(api, 'Bob');
   const page = await device(friends[0], { path });
-  const loseReplies = () =>
-    page.route(COMMENTS, async (route) => {
-      if (route.request().method() === 'POST') await route.fetch();
-      await route.abort();
-    });
+  const network = { losesReplies: true, loadsThread: false };
+  const sentIds = [];
+  await page.route(COMMENTS, async (route) => {
+    const request = route.request();
+    if (request.method() === 'GET') {
+      return network.loadsThread ? route.continue() : route.fulfill({ status: 503 });
+    }
+    sentIds.push(request.postDataJSON().id);
+    const response = await route.fetch();
+    return network.losesReplies ? route.abort() : route.fulfill({ response });
+  });
 
   // Sent again before the thread could tell.
-  await loseReplies();
   await write(page, 'Only once');
+  await expect(page.getByRole('alert')).toContainText("Not sent. You're offline");
   await expect(field(page, 'Add a comment')).toHaveValue('Only once');
-  await expect(page.getByRole('alert')).toContainText("You're offline");
-  await page.route(COMMENTS, (route) =>
-    route.request().method() === 'POST' ? route.continue() : route.fulfill({ status: 503 }),
-  );
-  const repeated = page.waitForResponse(
-    (response) => response.request().method() === 'POST' && response.url().endsWith('/comments'),
-  );
+  network.losesReplies = false;
   await button(page, 'Send').click();
-  expect((await repeated).ok()).toBe(true);
-  await expect(commentWith(page, 'Only once')).toHaveCount(1);
+  await expect(commentWith(page, 'Only once')).toContainText('just now');
+  expect(sentIds).toEqual([sentIds[0], sentIds[0]]);
 
   // The thread tells first, and the field empties by itself.
-  await loseReplies();
+  network.losesReplies = true;
   await write(page, 'Also once');
   await expect(page.getByRole('alert')).toContainText('Not sent');
-  await page.unroute(COMMENTS);
+  network.loadsThread = true;
+  await ada.comment(idea, 'Thanks');
   await expect(commentWith(page, 'Also once')).toBeVisible();
   await expect(field(page, 'Add a comment')).toHaveValue('');
-  expect(await textsOn(ada, idea)).toEqual(['Only once', 'Also once']);
+  expect(await textsOn(ada, idea)).toEqual(['Only once', 'Also once', 'Thanks']);
 });
 
 test('a long thread loads in pages, and my new comment shows before its page does', async ({

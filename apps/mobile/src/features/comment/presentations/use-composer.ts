@@ -41,7 +41,9 @@ function useClearOnArrival(idea: Idea, key: string, draft: Draft): void {
     isRepeat(draft, draft.text.trim()) &&
     pages?.some((page) => page.items.some(({ id }) => id === draft.attempt?.id));
   useEffect(() => {
-    if (hasArrived) changeDraft(key, { draft: EMPTY_DRAFT });
+    if (!hasArrived) return;
+    changeDraft(key, { draft: EMPTY_DRAFT });
+    toast('Your comment was sent after all');
   }, [hasArrived, key]);
 }
 

@@ -12,7 +12,9 @@ export function StarRadio(props: StarRadioProps): ReactElement {
         aria-label={label}
         checked={checked}
         disabled={disabled}
-        onChange={onChoose}
+        // A quick key can land on a radio that still shows as checked, which fires no change.
+        readOnly
+        onClick={onChoose}
         className="peer absolute inset-0 z-10 m-0 size-full opacity-0 enabled:cursor-pointer"
       />
       <div aria-hidden className="transition-transform peer-enabled:peer-active:scale-90">
