@@ -22,7 +22,7 @@ function statusOf(error: unknown): number {
   return error instanceof Error && 'statusCode' in error ? Number(error.statusCode) : 500;
 }
 
-export function toProblem(error: unknown): Problem {
+function toProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   const zodError = error instanceof ZodValidationException ? error.getZodError() : error;
   if (zodError instanceof ZodError) return invalid(zodError);

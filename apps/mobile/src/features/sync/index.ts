@@ -1,5 +1,4 @@
 export type { LocalIdea, SyncState } from './models/idea-record';
-export { FRONT_SIZE, type IdeaFilter } from './models/idea-views';
 export {
   accountData,
   currentSession,

@@ -3,7 +3,7 @@ import { searchTextOf, searchWords } from '@ideas/rules';
 import { type IdeaRecord, isDeleted, type LocalIdea, viewOf } from './idea-record';
 
 /** How many recent and how many hearted ideas the Dashboard shows. */
-export const FRONT_SIZE = 10;
+const FRONT_SIZE = 10;
 
 /** Filters combine with AND. Without `archived`, archived ideas are left out. */
 export interface IdeaFilter {
