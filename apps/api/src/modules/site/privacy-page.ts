@@ -32,7 +32,7 @@ export function privacyPage({ operator }: Settings): Page {
 <p>Photos are stored without their location or any other metadata. Your device keeps a copy of your ideas, and of what friends shared, so that they open offline.</p>
 <h2>Who sees it</h2>
 <p>An idea is private until you share it. Then the friends you chose see it. Your comments show under your name to everyone who can see that idea, and its author sees your rating. Anyone who has your handle or invite code can see your name. No other user sees your email address. When something is reported, we read it.</p>
-<p>Apple or Google handles a subscription. Crash reports go to Google's Firebase Crashlytics only if you turn them on in Profile, and carry neither your content nor your account.</p>
+<p>Apple or Google handles a subscription, and gets your account's random id with the purchase. Crash reports go to Google's Firebase Crashlytics only if you turn them on in Profile, and carry neither your content nor your account.</p>
 <h2>Deleting your account</h2>
 <p>Ask in the app under Profile, or <a href="/delete-account">on this site</a>. Your account is hidden and signed out at once. After ${ERASURE_DELAY_DAYS} days, or sooner if you choose “Erase now”, we erase everything above. Until then you can sign in to keep it. Within ${PROMISED_DAYS} days of your request, no backup holds it either.</p>
 <p>This is all that remains, and none of it names you:</p>
