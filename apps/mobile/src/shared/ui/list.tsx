@@ -4,6 +4,7 @@ import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query
 import { type ReactElement, use, useMemo, useState } from 'react';
 import { type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { loadNextPage } from '@/shared/infra/load-next-page';
 import { messageOf } from '../infra/errors';
 import { itemsOf } from '../infra/paging';
 import { Banner } from './banner';
@@ -76,7 +77,7 @@ export function PagedList<Item extends { id: string }>({
     void query.refetch().finally(() => setRefreshing(false));
   };
   const loadMore = (): void => {
-    if (query.hasNextPage) void query.fetchNextPage({ cancelRefetch: false });
+    void loadNextPage(query);
   };
   const more = query.isFetchNextPageError ? (
     <Banner title={messageOf(query.error)} action={{ label: 'Try again', onPress: loadMore }} />

@@ -8,6 +8,7 @@ import { isOnServer } from '@/features/idea/models/shown-idea';
 import { useStanding } from '@/features/idea/presentations/use-standing';
 import { useOnline } from '@/shared/infra/connectivity';
 import { messageOf } from '@/shared/infra/errors';
+import { loadNextPage } from '@/shared/infra/load-next-page';
 import { counted, isolated } from '@/shared/lib/wording';
 import { Banner, Button, Card, IconButton, Section, Skeleton, Text, useSheet } from '@/shared/ui';
 import type { Conversation } from '../models/thread';
@@ -41,7 +42,7 @@ function MorePages({ query }: Pick<Thread, 'query'>): ReactNode {
         kind="secondary"
         label="Show more comments"
         busy={query.isFetchingNextPage}
-        onPress={query.fetchNextPage}
+        onPress={() => loadNextPage(query)}
       />
     )
   );

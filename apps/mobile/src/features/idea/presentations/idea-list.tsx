@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '@/shared/infra/connectivity';
 import { messageOf } from '@/shared/infra/errors';
+import { loadNextPage } from '@/shared/infra/load-next-page';
 import { Banner, Chip, List, Skeleton } from '@/shared/ui';
 import { refreshAllIdeas } from '../repositories/idea-cache';
 import { IdeaCard } from './idea-card';
@@ -64,7 +65,7 @@ export function IdeaList({ selection, empty, controls }: IdeaListProps): ReactEl
       }
       empty={isLoading ? <Skeleton /> : isUnknown ? undefined : empty}
       footer={<View className="pt-2.5">{server?.isFetchingNextPage && <Skeleton rows={1} />}</View>}
-      onEndReached={() => server?.hasNextPage && server.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={() => server && loadNextPage(server)}
       refreshing={refreshing}
       onRefresh={refresh}
     />
