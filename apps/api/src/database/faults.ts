@@ -18,7 +18,7 @@ export function isBadValue(error: unknown): boolean {
 
 const OUTAGE_CODE = /^(E(CONN|PIPE|TIMEDOUT|NOTFOUND|HOSTUNREACH|AI_AGAIN)|08|53|57P|P10|P2024)/;
 const OUTAGE_MESSAGE =
-  /connection terminated|timeout exceeded|not queryable|database system is|terminating connection/i;
+  /connection terminated|timeout exceeded|not queryable|database system is|terminating connection|after calling end/i;
 
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
