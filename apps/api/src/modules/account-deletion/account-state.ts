@@ -78,9 +78,8 @@ export class AccountState {
     await recountAll(tx, ids);
 
     const witnesses = await tx.rows<{ id: string }>(sql`
-      WITH counted AS (${countedIn(id)})
-      SELECT owner_id AS id FROM idea WHERE id IN (TABLE counted)
-      UNION SELECT recipient_id FROM share WHERE idea_id IN (TABLE counted) AND NOT removed
+      SELECT owner_id AS id FROM idea WHERE id = ANY(${ids})
+      UNION SELECT recipient_id FROM share WHERE idea_id = ANY(${ids}) AND NOT removed
       UNION SELECT unnest(ARRAY[requester_id, addressee_id]) FROM friendship
         WHERE requester_id = ${id} OR addressee_id = ${id}
       UNION SELECT blocker_id FROM block WHERE blocked_id = ${id}`);

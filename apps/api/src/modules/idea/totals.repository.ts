@@ -1,6 +1,6 @@
 import { averageOf } from '@ideas/rules';
 import { empty, type Sql, sql, type Transaction } from '../../database/sql';
-import { people } from '../profile/people';
+import { isStaying } from '../profile/people';
 import { recipientsOf } from './visibility';
 
 // An idea stores its totals, so that lists can show and sort them. They leave out people whose
@@ -13,8 +13,8 @@ export interface RatingTotal {
 
 const SHARE_COUNT = sql`share_count = cardinality(${recipientsOf(sql`idea.id`)})`;
 const COMMENT_COUNT = sql`comment_count = (
-  SELECT count(*) FROM comment JOIN ${people} p ON p.id = author_id
-  WHERE idea_id = idea.id AND text IS NOT NULL)`;
+  SELECT count(*) FROM comment
+  WHERE idea_id = idea.id AND text IS NOT NULL AND ${isStaying('author_id')})`;
 
 export async function recountRatings(
   tx: Transaction,
@@ -24,7 +24,7 @@ export async function recountRatings(
   const rows = await tx.rows<{ sum: number; count: number }>(sql`
     SELECT total.* FROM unnest(${ideaIds}::uuid[]) WITH ORDINALITY given (id, n), LATERAL (
       SELECT coalesce(sum(stars), 0) AS sum, count(*) FROM rating
-      JOIN ${people} p ON p.id = rater_id WHERE idea_id = given.id) total
+      WHERE idea_id = given.id AND ${isStaying('rater_id')}) total
     ORDER BY n`);
   const totals = rows.map(({ sum, count }) => ({
     ratingAvg: averageOf(sum, count),

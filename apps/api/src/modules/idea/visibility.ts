@@ -1,5 +1,5 @@
 import { type Sql, sql } from '../../database/sql';
-import { people } from '../profile/people';
+import { isStaying, people } from '../profile/people';
 
 /**
  * The ideas that a viewer can see: their own, and those with a share to them that is not removed,
@@ -33,6 +33,6 @@ export function onSide(viewerId: string, side: Side): Sql {
 /** The current recipients of an idea, as a uuid array. */
 export function recipientsOf(ideaId: Sql): Sql {
   return sql`ARRAY(
-    SELECT s.recipient_id FROM share s JOIN ${people} p ON p.id = s.recipient_id
-    WHERE s.idea_id = ${ideaId} AND NOT s.removed)`;
+    SELECT s.recipient_id FROM share s
+    WHERE s.idea_id = ${ideaId} AND NOT s.removed AND ${isStaying('s.recipient_id')})`;
 }

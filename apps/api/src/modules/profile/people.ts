@@ -11,8 +11,14 @@ export function toPerson(id: string, { display_name, handle }: NameColumns): Per
   return { id, displayName: display_name ?? '', handle: handle ?? '' };
 }
 
-/** The profiles that others may know of. Join this, not `profile`, to show or count a person. */
+/** The profiles that others may know of. Join this, not `profile`, to show a person. */
 export const people = raw('(SELECT * FROM profile WHERE deletion_requested_at IS NULL)');
+
+/** The same for counting: it looks only among the few who are leaving, and reads no profile. */
+export function isStaying(idColumn: string): Sql {
+  return raw(`NOT EXISTS (
+    SELECT FROM profile WHERE profile.id = ${idColumn} AND deletion_requested_at IS NOT NULL)`);
+}
 
 /**
  * Every write starts here, locking its actor and the people whose data it changes. So writes that
