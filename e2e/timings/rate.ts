@@ -32,6 +32,7 @@ test("a tap on a star, to the rater's screen and to the owner's", async ({ api, 
   const owner = await device(ada, { path });
   const page = await device(friends[0], { path });
   await expect(region(owner, 'Ratings')).toContainText('0 of 1 rated');
+  await expect(star(page, 1)).toBeEnabled();
 
   const [toRater, toOwner] = [[], []];
   for (let sample = 0; sample < SAMPLES; sample++) {
